@@ -1,0 +1,5 @@
+import { createRequiredContext } from '@/shared/create-required-context';
+
+import type { Adapters } from './types';
+
+export const [AdaptersContext, useAdapters] = createRequiredContext<Adapters>('AdaptersContext');

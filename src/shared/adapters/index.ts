@@ -1,0 +1,2 @@
+export { AdaptersContext, useAdapters } from './context';
+export type * from './types';

@@ -1,0 +1,6 @@
+export const LANGUAGES = ['en', 'tr'] as const;
+
+export type Language = (typeof LANGUAGES)[number];
+
+/** Each language's name in that language. */
+export const LANGUAGE_NAMES: Record<Language, string> = { en: 'English', tr: 'Türkçe' };

@@ -1,0 +1,6 @@
+import { defineMessages } from '../define-messages';
+
+export const friends = defineMessages({
+  en: {},
+  tr: {},
+});

@@ -1,0 +1,6 @@
+import { defineMessages } from '../define-messages';
+
+export const timer = defineMessages({
+  en: {},
+  tr: {},
+});

@@ -1,0 +1,3 @@
+export * from './interval';
+export * from './local-date';
+export * from './wall-clock';
