@@ -27,7 +27,8 @@ export function mergeIntervals(intervals: Interval[]): Interval[] {
   const merged: Interval[] = [];
   for (const { startSec, endSec } of [...intervals].sort((a, b) => a.startSec - b.startSec)) {
     const previous = merged.at(-1);
-    if (previous && startSec <= previous.endSec) previous.endSec = Math.max(previous.endSec, endSec);
+    if (previous && startSec <= previous.endSec)
+      previous.endSec = Math.max(previous.endSec, endSec);
     else if (endSec > startSec) merged.push({ startSec, endSec });
   }
   return merged;
@@ -35,7 +36,10 @@ export function mergeIntervals(intervals: Interval[]): Interval[] {
 
 /** The length of the union of `intervals`: a second that two of them cover counts once. */
 export function measureUnionSec(intervals: Interval[]): number {
-  return mergeIntervals(intervals).reduce((sum, { startSec, endSec }) => sum + endSec - startSec, 0);
+  return mergeIntervals(intervals).reduce(
+    (sum, { startSec, endSec }) => sum + endSec - startSec,
+    0,
+  );
 }
 
 /** Cuts `intervals` at each midnight of `timeZone` and groups the pieces by date. */

@@ -1,0 +1,67 @@
+import { jwtDecode } from 'jwt-decode';
+import { createStore } from 'zustand/vanilla';
+
+import type { AccountScope, Credentials } from '@/shared/account';
+import type { Adapters } from '@/shared/adapters';
+import { Api, createHttpClient, type ApiFailure } from '@/shared/api';
+import type { Language } from '@/shared/i18n';
+
+export type SignOutReason = 'requested' | 'tokenRejected' | 'accountDeleted';
+
+export interface AuthState {
+  credentials: Credentials | null;
+  /** Why the last sign-in of this process ended. */
+  signOutReason: SignOutReason | null;
+}
+
+/** Owns the token. The runtime opens and closes the account as `credentials` changes. */
+export class AuthService {
+  readonly store = createStore<AuthState>(() => ({ credentials: null, signOutReason: null }));
+  private readonly api: Api;
+
+  constructor(private readonly adapters: Pick<Adapters, 'http' | 'tokenStorage'>) {
+    this.api = new Api(createHttpClient(adapters.http));
+  }
+
+  /** Reads the stored token, with no request. Rejects when the token storage is unreadable. */
+  async restoreSignIn(): Promise<void> {
+    const token = await this.adapters.tokenStorage.getToken();
+    if (token === null) return;
+    const userId = jwtDecode<{ sub: string }>(token).sub;
+    this.store.setState({ credentials: { userId, token } });
+  }
+
+  requestCode(email: string, language: Language): Promise<void> {
+    return this.api.requestCode({ email, language });
+  }
+
+  async verifyCode(email: string, code: string): Promise<void> {
+    const { token, userId } = await this.api.verifyCode({ email, code });
+    await this.adapters.tokenStorage.setToken(token);
+    this.store.setState({ credentials: { userId, token }, signOutReason: null });
+  }
+
+  /** Signs out at once, offline too, and revokes the token if the server can be reached. */
+  async signOut({ api }: AccountScope): Promise<void> {
+    await this.endSignIn('requested');
+    api.signOut().catch(() => undefined);
+  }
+
+  async deleteAccount({ api }: AccountScope): Promise<void> {
+    await api.deleteAccount();
+    await this.endSignIn('accountDeleted');
+  }
+
+  /** Handles a 401 for `token`. A late 401 for an earlier token is ignored. */
+  rejectToken(token: string, { code }: ApiFailure): void {
+    if (token !== this.store.getState().credentials?.token) return;
+    void this.endSignIn(code === 'account_deleted' ? 'accountDeleted' : 'tokenRejected');
+  }
+
+  private async endSignIn(signOutReason: SignOutReason): Promise<void> {
+    if (!this.store.getState().credentials) return;
+    this.store.setState({ credentials: null, signOutReason });
+    // If this fails, the next launch gets a 401 for the revoked token and clears it then.
+    await this.adapters.tokenStorage.clearToken().catch(() => undefined);
+  }
+}

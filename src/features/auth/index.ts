@@ -1,0 +1,2 @@
+export { AuthService, type AuthState } from './auth-service';
+export * from './hooks';

@@ -1,0 +1,2 @@
+export * from './hooks';
+export { DEFAULT_SETTINGS, SettingsService, type Settings } from './settings-service';

@@ -1,0 +1,2 @@
+export * from './account-scope';
+export * from './hooks';

@@ -1,0 +1,3 @@
+export type { Command, CommandOf } from './command';
+export { getPendingCommands, type OutboxEntry } from './entry';
+export { Outbox, type Acknowledgement, type OutboxState } from './outbox';

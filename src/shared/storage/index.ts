@@ -1,0 +1,1 @@
+export { openRecordStore, type RecordFormat, type RecordStore } from './record-store';
