@@ -1,0 +1,113 @@
+import type { LucideIcon } from 'lucide-react-native';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { sizes, spacing, useTheme, type ColorName, type Tone } from '@/shared/theme';
+
+import { FieldError } from './field-error';
+import { IconChip } from './icon-chip';
+import { PressableScale } from './pressable-scale';
+import { Text } from './text';
+
+/** With less room than this for the icon and the title, `trailing` wraps to a second line. */
+const MIN_CONTENT_WIDTH = 128;
+
+interface RowProps {
+  title: string;
+  subtitle?: string;
+  subtitleColor?: ColorName;
+  icon?: LucideIcon;
+  tone?: Tone;
+  /** Shown in place of the icon chip, such as an `Avatar`. */
+  leading?: ReactNode;
+  /** The current value, shown before the chevron. */
+  value?: string;
+  /** Replaces the chevron. It lies outside the area of `onPress`, so it can be a control. */
+  trailing?: ReactNode;
+  /** A validation message for the control in `trailing`. */
+  error?: string;
+  onPress?(): void;
+  isDestructive?: boolean;
+  isDisabled?: boolean;
+}
+
+export function Row({
+  title,
+  subtitle,
+  subtitleColor = 'textSecondary',
+  icon,
+  tone = 'neutral',
+  leading,
+  value,
+  trailing,
+  error,
+  onPress,
+  isDestructive = false,
+  isDisabled,
+}: RowProps): ReactElement {
+  const { colors } = useTheme();
+  const { fontScale } = useWindowDimensions();
+  const contentStyle = [styles.content, { flexBasis: MIN_CONTENT_WIDTH * Math.min(fontScale, 2) }];
+
+  const content = (
+    <>
+      {leading ?? (icon && <IconChip icon={icon} tone={isDestructive ? 'error' : tone} />)}
+      <View style={styles.text}>
+        <Text variant="label" color={isDestructive ? 'error' : 'text'}>
+          {title}
+        </Text>
+        {subtitle !== undefined && (
+          <Text variant="caption" color={subtitleColor}>
+            {subtitle}
+          </Text>
+        )}
+      </View>
+      {value !== undefined && (
+        <Text color="textSecondary" align="right" style={styles.value}>
+          {value}
+        </Text>
+      )}
+      {onPress && !trailing && !isDestructive && (
+        <ChevronRight size={18} color={colors.textSecondary} />
+      )}
+    </>
+  );
+
+  return (
+    <View style={styles.row}>
+      <View style={styles.line}>
+        {onPress ? (
+          <PressableScale isDisabled={isDisabled} onPress={() => onPress()} style={contentStyle}>
+            {content}
+          </PressableScale>
+        ) : (
+          <View style={contentStyle}>{content}</View>
+        )}
+        {trailing}
+      </View>
+      {error ? <FieldError message={error} /> : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { gap: spacing.xs, paddingVertical: spacing.sm - 1 },
+  line: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    columnGap: spacing.sm,
+  },
+  content: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    minHeight: sizes.touchTarget,
+  },
+  text: { flex: 1 },
+  value: { maxWidth: '45%' },
+});

@@ -1,0 +1,46 @@
+import { useEffect, type ReactElement } from 'react';
+import type { DimensionValue, StyleProp, ViewStyle } from 'react-native';
+import Animated, {
+  useAnimatedStyle,
+  useReducedMotion,
+  useSharedValue,
+  withRepeat,
+  withTiming,
+} from 'react-native-reanimated';
+
+import { radius, useTheme } from '@/shared/theme';
+
+const PULSE_OPACITY = 0.45;
+const PULSE_DURATION_MS = 800;
+
+interface SkeletonProps {
+  height: number;
+  width?: DimensionValue;
+  borderRadius?: number;
+  style?: StyleProp<ViewStyle>;
+}
+
+/** A placeholder block. Give the view around a group of them the label `common.loading`. */
+export function Skeleton({
+  height,
+  width = '100%',
+  borderRadius = radius.chip,
+  style,
+}: SkeletonProps): ReactElement {
+  const backgroundColor = useTheme().colors.field;
+  const isMotionReduced = useReducedMotion();
+  const opacity = useSharedValue(1);
+  const pulseStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
+
+  useEffect(() => {
+    if (isMotionReduced) return;
+    opacity.set(withRepeat(withTiming(PULSE_OPACITY, { duration: PULSE_DURATION_MS }), -1, true));
+  }, [isMotionReduced, opacity]);
+
+  return (
+    <Animated.View
+      aria-hidden
+      style={[{ width, height, borderRadius, backgroundColor }, pulseStyle, style]}
+    />
+  );
+}
