@@ -6,6 +6,7 @@ export { Banner } from './banner';
 export { Button, type ButtonProps } from './button';
 export { Card } from './card';
 export { ConfirmSheet } from './confirm-sheet';
+export { DiscardChangesGuard } from './discard-changes-guard';
 export { EmptyState, ErrorState } from './empty-state';
 export { FieldError } from './field-error';
 export { IconButton } from './icon-button';
