@@ -3,7 +3,6 @@ import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from '
 import Animated, {
   interpolate,
   useAnimatedStyle,
-  useReducedMotion,
   useSharedValue,
   withTiming,
 } from 'react-native-reanimated';
@@ -34,13 +33,12 @@ export function PressableScale({
   ...pressableProps
 }: PressableScaleProps): ReactElement {
   const { haptics } = useAdapters();
-  const pressedScale = useReducedMotion() ? 1 : motion.pressedScale;
   const pressProgress = useSharedValue(0);
   const restingOpacity = isDisabled ? DISABLED_OPACITY : 1;
 
   const animatedStyle = useAnimatedStyle(() => ({
     opacity: restingOpacity * interpolate(pressProgress.get(), [0, 1], [1, PRESSED_OPACITY]),
-    transform: [{ scale: interpolate(pressProgress.get(), [0, 1], [1, pressedScale]) }],
+    transform: [{ scale: interpolate(pressProgress.get(), [0, 1], [1, motion.pressedScale]) }],
   }));
 
   return (

@@ -19,7 +19,7 @@ interface RowProps {
   subtitleColor?: ColorName;
   icon?: LucideIcon;
   tone?: Tone;
-  /** Shown in place of the icon chip, such as an `Avatar`. */
+  /** An alternative to `icon`, such as an `Avatar`. */
   leading?: ReactNode;
   /** The current value, shown before the chevron. */
   value?: string;
@@ -52,7 +52,8 @@ export function Row({
 
   const content = (
     <>
-      {leading ?? (icon && <IconChip icon={icon} tone={isDestructive ? 'error' : tone} />)}
+      {leading && <View style={styles.leading}>{leading}</View>}
+      {icon && <IconChip icon={icon} tone={isDestructive ? 'error' : tone} />}
       <View style={styles.text}>
         <Text variant="label" color={isDestructive ? 'error' : 'text'}>
           {title}
@@ -108,6 +109,7 @@ const styles = StyleSheet.create({
     gap: spacing.md,
     minHeight: sizes.touchTarget,
   },
-  text: { flex: 1 },
+  text: { flex: 1, paddingVertical: spacing.xs },
+  leading: { paddingVertical: spacing.xs },
   value: { maxWidth: '45%' },
 });

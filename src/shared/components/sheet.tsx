@@ -6,6 +6,7 @@ import Animated, {
   Easing,
   useAnimatedStyle,
   useSharedValue,
+  withDelay,
   withSpring,
   withTiming,
 } from 'react-native-reanimated';
@@ -66,10 +67,10 @@ function SheetPanel({ isOpen, title, onClose, children }: SheetProps): ReactElem
     .activeOffsetY(spacing.sm)
     .onUpdate((event) => dragOffset.set(Math.max(0, event.translationY)))
     .onEnd((event) => {
-      if (event.translationY > CLOSE_DISTANCE || event.velocityY > CLOSE_VELOCITY) {
-        scheduleOnRN(onClose);
-      }
-      dragOffset.set(withSpring(0, motion.spring));
+      const shouldClose = event.translationY > CLOSE_DISTANCE || event.velocityY > CLOSE_VELOCITY;
+      if (shouldClose) scheduleOnRN(onClose);
+      // The parent may keep `isOpen` true, so the panel springs back after the exit's duration.
+      dragOffset.set(withDelay(shouldClose ? motion.normalMs : 0, withSpring(0, motion.spring)));
     });
 
   const backdropStyle = useAnimatedStyle(() => ({ opacity: openProgress.get() }));

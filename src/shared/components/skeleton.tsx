@@ -2,7 +2,6 @@ import { useEffect, type ReactElement } from 'react';
 import type { DimensionValue, StyleProp, ViewStyle } from 'react-native';
 import Animated, {
   useAnimatedStyle,
-  useReducedMotion,
   useSharedValue,
   withRepeat,
   withTiming,
@@ -28,14 +27,12 @@ export function Skeleton({
   style,
 }: SkeletonProps): ReactElement {
   const backgroundColor = useTheme().colors.field;
-  const isMotionReduced = useReducedMotion();
   const opacity = useSharedValue(1);
   const pulseStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
 
   useEffect(() => {
-    if (isMotionReduced) return;
     opacity.set(withRepeat(withTiming(PULSE_OPACITY, { duration: PULSE_DURATION_MS }), -1, true));
-  }, [isMotionReduced, opacity]);
+  }, [opacity]);
 
   return (
     <Animated.View

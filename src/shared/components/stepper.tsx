@@ -129,7 +129,7 @@ const useStyles = createThemedStyles(({ colors, radius, sizes, typography }) => 
     alignItems: 'center',
     justifyContent: 'center',
     gap: 2,
-    minWidth: 72,
+    minWidth: 68,
     marginHorizontal: -6,
   },
   inputBox: { justifyContent: 'center', minHeight: sizes.touchTarget },

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
-import { useTheme, type ColorName, type TextVariant } from '@/shared/theme';
+import { BASE_FONT_VARIANT, useTheme, type ColorName, type TextVariant } from '@/shared/theme';
 
 export interface TextProps extends NativeTextProps {
   variant?: TextVariant;
@@ -27,8 +27,8 @@ export function Text({
       {...textProps}
       style={[
         typography[variant],
-        { color: colors[color], textAlign: align },
-        isTabular && { fontVariant: ['tabular-nums'] },
+        { color: colors[color], textAlign: align, fontVariant: [BASE_FONT_VARIANT] },
+        isTabular && { fontVariant: [BASE_FONT_VARIANT, 'tabular-nums'] },
         style,
       ]}
     />
