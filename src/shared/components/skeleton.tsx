@@ -9,7 +9,7 @@ import Animated, {
 
 import { radius, useTheme } from '@/shared/theme';
 
-const PULSE_OPACITY = 0.45;
+const PULSE_OPACITY = 0.6;
 const PULSE_DURATION_MS = 800;
 
 interface SkeletonProps {

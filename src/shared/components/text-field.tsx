@@ -2,7 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import { useState, type ReactElement, type Ref } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
 
-import { BASE_FONT_VARIANT, createThemedStyles, useTheme } from '@/shared/theme';
+import { BASE_LETTER_SPACING, createThemedStyles, useTheme } from '@/shared/theme';
 
 import { FieldError } from './field-error';
 import { Text } from './text';
@@ -95,7 +95,7 @@ const useStyles = createThemedStyles(({ colors, radius, sizes, spacing, typograp
     padding: 0,
     fontFamily: typography.bodyLarge.fontFamily,
     fontSize: typography.bodyLarge.fontSize,
-    fontVariant: [BASE_FONT_VARIANT],
+    letterSpacing: BASE_LETTER_SPACING,
     color: colors.text,
     outlineStyle: 'solid',
     outlineWidth: 0,

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
-import { BASE_FONT_VARIANT, useTheme, type ColorName, type TextVariant } from '@/shared/theme';
+import { BASE_LETTER_SPACING, useTheme, type ColorName, type TextVariant } from '@/shared/theme';
 
 export interface TextProps extends NativeTextProps {
   variant?: TextVariant;
@@ -26,9 +26,10 @@ export function Text({
       maxFontSizeMultiplier={2}
       {...textProps}
       style={[
+        { letterSpacing: BASE_LETTER_SPACING },
         typography[variant],
-        { color: colors[color], textAlign: align, fontVariant: [BASE_FONT_VARIANT] },
-        isTabular && { fontVariant: [BASE_FONT_VARIANT, 'tabular-nums'] },
+        { color: colors[color], textAlign: align },
+        isTabular && { fontVariant: ['tabular-nums'] },
         style,
       ]}
     />

@@ -2,7 +2,7 @@ import { PlusJakartaSans_500Medium } from '@expo-google-fonts/plus-jakarta-sans/
 import { PlusJakartaSans_600SemiBold } from '@expo-google-fonts/plus-jakarta-sans/600SemiBold';
 import { PlusJakartaSans_700Bold } from '@expo-google-fonts/plus-jakarta-sans/700Bold';
 import { PlusJakartaSans_800ExtraBold } from '@expo-google-fonts/plus-jakarta-sans/800ExtraBold';
-import type { FontVariant, TextStyle } from 'react-native';
+import type { TextStyle } from 'react-native';
 
 /** The argument for expo-font's `useFonts`. */
 export const fonts = {
@@ -20,8 +20,11 @@ export const fontFamilies = {
   extraBold: 'PlusJakartaSans_800ExtraBold',
 } satisfies Record<string, keyof typeof fonts>;
 
-/** The font's "fi" ligature drops the dot, which turns i into the Turkish letter ı. */
-export const BASE_FONT_VARIANT: FontVariant = 'no-common-ligatures';
+/**
+ * Non-zero spacing discourages the font's "fi" ligature, whose dotless i reads as the Turkish ı.
+ * React Native's renderer rejects the font variant `no-common-ligatures`.
+ */
+export const BASE_LETTER_SPACING = 0.01;
 
 const { medium, semiBold, bold, extraBold } = fontFamilies;
 
