@@ -1,4 +1,4 @@
-import { createEmitter, type Emitter } from '@/shared/adapters/device/emitter';
+import { createEmitter, type Emitter } from '@/shared/emitter';
 import type { ApiSchemas, Preset, PushEvent, Session, User } from '@/shared/api/types';
 
 export type Profile = Omit<User, 'id' | 'email' | 'createdAt'>;

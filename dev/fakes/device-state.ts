@@ -1,4 +1,4 @@
-import { createObservableValue } from '@/shared/adapters/device/emitter';
+import { createObservableValue } from '@/shared/adapters/device/observable-value';
 import type { AppLifecycle, DeviceLocale, NetworkStatus } from '@/shared/adapters/types';
 import type { Language } from '@/shared/i18n/language';
 

@@ -1,4 +1,4 @@
-import { createEmitter } from '@/shared/adapters/device/emitter';
+import { createEmitter } from '@/shared/emitter';
 import type {
   AlertResponse,
   LocalAlert,

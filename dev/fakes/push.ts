@@ -1,4 +1,4 @@
-import { createEmitter } from '@/shared/adapters/device/emitter';
+import { createEmitter } from '@/shared/emitter';
 import type { PushChannel, PushChannelOptions, Unsubscribe } from '@/shared/adapters/types';
 import type { PushEvent } from '@/shared/api/types';
 

@@ -1,26 +1,12 @@
-import type { Unsubscribe } from '../types';
+import { createEmitter } from '@/shared/emitter';
 
-export interface Emitter<Value> {
-  emit(value: Value): void;
-  subscribe(listener: (value: Value) => void): Unsubscribe;
-}
+import type { Unsubscribe } from '../types';
 
 export interface ObservableValue<Value> {
   getValue(): Value;
   /** Notifies the listeners only when `value` differs from the current one. */
   setValue(value: Value): void;
   subscribe(listener: (value: Value) => void): Unsubscribe;
-}
-
-export function createEmitter<Value>(): Emitter<Value> {
-  const listeners = new Set<(value: Value) => void>();
-  return {
-    emit: (value) => [...listeners].forEach((listener) => listener(value)),
-    subscribe(listener) {
-      listeners.add(listener);
-      return () => void listeners.delete(listener);
-    },
-  };
 }
 
 export function createObservableValue<Value>(initialValue: Value): ObservableValue<Value> {

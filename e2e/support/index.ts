@@ -1,0 +1,8 @@
+export { expect } from '@playwright/test';
+
+export type { TestUser } from '../../dev/api';
+export { START_TIME } from '../../dev/testing/start-time';
+export { createUsername } from './backend';
+export { test } from './fixtures';
+export type { Phone } from './phone';
+export { defineScene, type SceneContext } from './scenes';
