@@ -6,6 +6,13 @@ import type { Adapters } from '@/shared/adapters';
 import { Api, createHttpClient, type ApiFailure } from '@/shared/api';
 import type { Language } from '@/shared/i18n';
 
+const RESEND_DELAY_MS = 30_000;
+
+export interface CodeRequest {
+  email: string;
+  resendAtMs: number;
+}
+
 export type SignOutReason = 'requested' | 'tokenRejected' | 'accountDeleted';
 
 export interface AuthState {
@@ -17,9 +24,10 @@ export interface AuthState {
 /** Owns the token. The runtime opens and closes the account as `credentials` changes. */
 export class AuthService {
   readonly store = createStore<AuthState>(() => ({ credentials: null, signOutReason: null }));
+  readonly codeRequests = createStore<{ request: CodeRequest | null }>(() => ({ request: null }));
   private readonly api: Api;
 
-  constructor(private readonly adapters: Pick<Adapters, 'http' | 'tokenStorage'>) {
+  constructor(private readonly adapters: Pick<Adapters, 'http' | 'tokenStorage' | 'clock'>) {
     this.api = new Api(createHttpClient(adapters.http));
   }
 
@@ -31,8 +39,13 @@ export class AuthService {
     this.store.setState({ credentials: { userId, token } });
   }
 
-  requestCode(email: string, language: Language): Promise<void> {
-    return this.api.requestCode({ email, language });
+  /** Sends nothing when the last code went to `email` too recently for the server to allow another. */
+  async requestCode(email: string, language: Language): Promise<void> {
+    const { request } = this.codeRequests.getState();
+    if (request?.email === email && this.adapters.clock.getTimeMs() < request.resendAtMs) return;
+    await this.api.requestCode({ email, language });
+    const resendAtMs = this.adapters.clock.getTimeMs() + RESEND_DELAY_MS;
+    this.codeRequests.setState({ request: { email, resendAtMs } });
   }
 
   async verifyCode(email: string, code: string): Promise<void> {
@@ -60,6 +73,7 @@ export class AuthService {
 
   private async endSignIn(signOutReason: SignOutReason): Promise<void> {
     if (!this.store.getState().credentials) return;
+    this.codeRequests.setState({ request: null });
     this.store.setState({ credentials: null, signOutReason });
     // If this fails, the next launch gets a 401 for the revoked token and clears it then.
     await this.adapters.tokenStorage.clearToken().catch(() => undefined);

@@ -1,5 +1,5 @@
 export type { DailyTotals } from './daily-totals';
-export type { ListedSession } from './day-sessions';
+export { measureSessionsSec, type ListedSession } from './day-sessions';
 export { HistoryService } from './history-service';
 export * from './hooks';
 export { countBestStreak, countCurrentStreak, isActiveDay } from './streak';

@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 import { createStore } from 'zustand/vanilla';
 
-import type { HistoryService } from '@/features/history';
+import { measureSessionsSec, type HistoryService } from '@/features/history';
 import type { SettingsService } from '@/features/settings';
 import type { AccountScope } from '@/shared/account';
 import type { Unsubscribe } from '@/shared/adapters';
@@ -138,8 +138,7 @@ function getNextRecovery(
   { sessions, hasPhaseEnded }: TimerTransition,
 ): Recovery | null {
   if (event.type === 'reopen' && sessions.length > 0) {
-    const focusSec = sessions.reduce((sum, session) => sum + session.focusSec, 0);
-    return { type: 'blockSaved', focusSec };
+    return { type: 'blockSaved', focusSec: measureSessionsSec(sessions) };
   }
   const isCommand = !['tick', 'reopen', 'dismissSummary'].includes(event.type);
   return isCommand || hasPhaseEnded ? null : recovery;

@@ -1,9 +1,10 @@
 import { defineMessages } from '../define-messages';
 
-/** Keyed by the API's error codes. */
+/** Keyed by the API's error codes, and by the failures that the app detects itself. */
 export const errors = defineMessages({
   en: {
     unreachable: 'Can’t reach Salkım. Check your connection and try again.',
+    control_character: 'Remove the line breaks, tabs or hidden characters.',
     invalid_request: 'Salkım couldn’t read that request. Try again.',
     invalid_code: 'That code is wrong or has expired.',
     unauthorized: 'You were signed out. Sign in again to keep syncing.',
@@ -36,6 +37,7 @@ export const errors = defineMessages({
   },
   tr: {
     unreachable: 'Salkım’a ulaşılamıyor. Bağlantını kontrol edip tekrar dene.',
+    control_character: 'Satır sonu, sekme ve gizli karakterleri kaldır.',
     invalid_request: 'İstek okunamadı. Tekrar dene.',
     invalid_code: 'Kod yanlış ya da süresi dolmuş.',
     unauthorized: 'Oturumun kapandı. Eşitlemeye devam etmek için yeniden giriş yap.',

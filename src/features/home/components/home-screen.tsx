@@ -1,0 +1,65 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { FriendsNowCard } from '@/features/friends';
+import { NoticeBell } from '@/features/notices';
+import { ModeSwitcher, RunSummarySheet, useSelectedPlan } from '@/features/presets';
+import { SyncBanner } from '@/features/sync';
+import { useTimerState } from '@/features/timer';
+import { useAccountScope } from '@/shared/account';
+import { Glow, Screen } from '@/shared/components';
+import { spacing } from '@/shared/theme';
+
+import { getPhaseKind, PHASE_TONES } from '../timer-display';
+import { useBlockToasts } from '../use-block-toasts';
+import { RecoveryBanner } from './recovery-banner';
+import { TimerControls } from './timer-controls';
+import { TimerDial } from './timer-dial';
+import { TodayCard } from './today-card';
+import { ToneCrossFade } from './tone-cross-fade';
+
+export function HomeScreen(): ReactElement {
+  const { queryClient } = useAccountScope();
+  const plan = useSelectedPlan();
+  const state = useTimerState();
+  useBlockToasts();
+
+  return (
+    <Screen
+      header={
+        <View style={styles.header}>
+          <ModeSwitcher />
+          <NoticeBell />
+        </View>
+      }
+      banner={
+        <>
+          <RecoveryBanner />
+          <SyncBanner />
+        </>
+      }
+      background={
+        <ToneCrossFade
+          tone={PHASE_TONES[getPhaseKind(state)]}
+          renderLayer={({ color }) => state.status === 'running' && <Glow color={color} />}
+        />
+      }
+      onRefresh={() => queryClient.invalidateQueries()}
+    >
+      <TimerDial plan={plan} />
+      <TimerControls plan={plan} />
+      <TodayCard />
+      <FriendsNowCard />
+      <RunSummarySheet />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: spacing.md,
+  },
+});
