@@ -28,7 +28,7 @@ const imagePicker: types.ImagePicker = {
     if (!uri) return null;
     const formData = new FormData();
     formData.append('avatar', await (await fetch(uri)).blob(), 'avatar.jpg');
-    return { formData };
+    return { uri, formData };
   },
 };
 

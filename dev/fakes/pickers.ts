@@ -27,7 +27,7 @@ export function createFakeImagePicker(): FakeImagePicker {
       if (nextOutcome === 'undecodable') throw new Error('The image cannot be decoded.');
       const formData = new FormData();
       formData.append('avatar', 'fake JPEG');
-      return { formData };
+      return { uri: 'file:///avatar.jpg', formData };
     },
   };
 }

@@ -118,6 +118,8 @@ export interface ScreenLock {
 }
 
 export interface PickedImage {
+  /** The JPEG's local URI, for a preview. */
+  uri: string;
   /** A `multipart/form-data` body with a resized, upright JPEG in the field `avatar`. */
   formData: FormData;
 }

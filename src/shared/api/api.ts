@@ -39,8 +39,15 @@ export class Api {
     await this.http.delete('/me');
   }
 
-  uploadAvatar(formData: FormData): Promise<Schemas['User']> {
-    return getData(this.http.post('/me/avatar', formData));
+  uploadAvatar(
+    formData: FormData,
+    onProgress?: (progress: number) => void,
+  ): Promise<Schemas['User']> {
+    return getData(
+      this.http.post('/me/avatar', formData, {
+        onUploadProgress: ({ progress = 0 }) => onProgress?.(progress),
+      }),
+    );
   }
 
   deleteAvatar(): Promise<Schemas['User']> {

@@ -31,6 +31,6 @@ export const deviceImagePicker: ImagePicker = {
     const formData = new FormData();
     // React Native's XMLHttpRequest streams this kind of part, which the DOM types do not describe.
     formData.append('avatar', { uri, name: 'avatar.jpg', type: 'image/jpeg' } as unknown as Blob);
-    return { formData };
+    return { uri, formData };
   },
 };
