@@ -5,10 +5,13 @@ import { createStore } from 'zustand/vanilla';
 
 import type { SettingsService } from '@/features/settings';
 import type { AccountScope } from '@/shared/account';
-import type { Unsubscribe } from '@/shared/adapters';
+import type { PickedImage, Unsubscribe } from '@/shared/adapters';
 import { toApiFailure, userSchema, type ProfileUpdate, type User } from '@/shared/api';
-import { getPendingCommands } from '@/shared/outbox';
+import type { Language } from '@/shared/i18n';
+import { getPendingCommands, type OutboxEntry } from '@/shared/outbox';
 import { createStoredQuery, REFRESH_INTERVAL_MS, type StoredQuery } from '@/shared/query';
+
+import type { ProfileFields } from './profile-schema';
 
 export interface ProfileState {
   /** With pending edits applied. Null before profile setup; undefined until first loaded. */
@@ -56,9 +59,42 @@ export class ProfileService {
   }
 
   /** First setup. It is a direct call, because the username must be free. */
-  async createProfile(fields: Required<Omit<ProfileUpdate, 'timeZone'>>): Promise<void> {
-    const timeZone = this.scope.adapters.locale.getTimeZone();
-    this.query.setData(await this.scope.api.updateProfile({ ...fields, timeZone }));
+  async createProfile(fields: ProfileFields): Promise<void> {
+    const { adapters, api, queryClient } = this.scope;
+    const { language } = this.settings.store.getState();
+    const timeZone = adapters.locale.getTimeZone();
+    this.query.setData(await api.updateProfile({ ...fields, language, timeZone }));
+    // Reads made before setup can have been refused with `profile_required`.
+    void queryClient.invalidateQueries();
+  }
+
+  /**
+   * Queues `fields` and waits for one attempt to send them. Resolves with their entry unless the
+   * server accepted it. A refused entry is discarded, so the caller must show its refusal.
+   */
+  async saveProfile(fields: ProfileUpdate): Promise<OutboxEntry | undefined> {
+    const { outbox } = this.scope;
+    const entryId = this.updateProfile(fields);
+    if (entryId === null) return undefined;
+    await outbox.waitUntilIdle();
+    const entry = outbox.getEntries().find(({ id }) => id === entryId);
+    if (entry?.refusal) outbox.discard(entryId);
+    return entry;
+  }
+
+  /** Applies at once, before setup too. */
+  setLanguage(language: Language): void {
+    this.settings.update({ language });
+    this.updateProfile({ language });
+  }
+
+  /** `onProgress` receives the fraction of the body that is sent, from 0 to 1. */
+  async uploadAvatar(image: PickedImage, onProgress?: (progress: number) => void): Promise<void> {
+    this.storeAvatarUrl(await this.scope.api.uploadAvatar(image.formData, onProgress));
+  }
+
+  async deleteAvatar(): Promise<void> {
+    this.storeAvatarUrl(await this.scope.api.deleteAvatar());
   }
 
   /** Queues the fields that differ from the profile. Returns the entry's id, or null if none do. */
@@ -70,6 +106,11 @@ export class ProfileService {
     if (!profile || changedFields.length === 0) return null;
     const changes = Object.fromEntries(changedFields);
     return this.scope.outbox.enqueue({ type: 'updateProfile', changes });
+  }
+
+  /** Ignores the response's other fields, which can predate an edit acknowledged meanwhile. */
+  private storeAvatarUrl(response: User): void {
+    this.query.setData({ ...(this.query.getData() ?? response), avatarUrl: response.avatarUrl });
   }
 
   private deriveProfile(): void {

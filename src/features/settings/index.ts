@@ -1,2 +1,3 @@
+export { SettingsScreen } from './components/settings-screen';
 export * from './hooks';
 export { DEFAULT_SETTINGS, SettingsService, type Settings } from './settings-service';

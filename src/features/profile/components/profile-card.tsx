@@ -1,0 +1,63 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useLiveTotals } from '@/features/timer';
+import { useToday } from '@/shared/account';
+import { Avatar, Card, Pill, ProgressBar, Separator, Text } from '@/shared/components';
+import { useLocalization } from '@/shared/i18n';
+import { spacing } from '@/shared/theme';
+
+import { useProfile } from '../hooks';
+
+const AVATAR_SIZE = 76;
+
+/** Who is signed in, and today's progress toward their goal. */
+export function ProfileCard(): ReactElement {
+  const { t, formatMinutes } = useLocalization();
+  const profile = useProfile();
+  const { localDate } = useToday();
+  const todaySec = useLiveTotals()[localDate] ?? 0;
+  const goalSec = profile.dailyGoalMin * 60;
+  const tone = todaySec >= goalSec ? 'success' : 'work';
+
+  return (
+    <Card style={styles.card}>
+      <View style={styles.identity}>
+        <Avatar user={profile} size={AVATAR_SIZE} />
+        <View style={styles.names}>
+          <Text variant="heading">{profile.displayName}</Text>
+          <Text variant="label" color="work">{`@${profile.username}`}</Text>
+          <Text variant="caption" color="textSecondary" numberOfLines={1} ellipsizeMode="middle">
+            {profile.email}
+          </Text>
+        </View>
+      </View>
+      <Separator />
+      <View style={styles.goal}>
+        <View style={styles.goalValue}>
+          <Text color="textSecondary">{t('profile.dailyGoal')}</Text>
+          <Text variant="headline">{formatMinutes(goalSec)}</Text>
+        </View>
+        <Pill
+          label={t('profile.focusedToday', { duration: formatMinutes(todaySec) })}
+          tone={tone}
+        />
+      </View>
+      <ProgressBar progress={todaySec / goalSec} label={t('profile.dailyGoal')} tone={tone} />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.md },
+  identity: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
+  names: { flex: 1, gap: 2 },
+  goal: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: spacing.sm,
+  },
+  goalValue: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', gap: spacing.sm },
+});

@@ -1,0 +1,27 @@
+import { useEffect, useState } from 'react';
+
+import { useAdapters, type NotificationPermission } from '@/shared/adapters';
+
+export interface NotificationPermissionState {
+  /** Undefined until the system has answered. */
+  permission: NotificationPermission | undefined;
+  requestPermission(): void;
+}
+
+/** Reads the permission again on each foreground, since the system settings can change it. */
+export function useNotificationPermission(): NotificationPermissionState {
+  const { lifecycle, notifications } = useAdapters();
+  const [permission, setPermission] = useState<NotificationPermission>();
+
+  useEffect(() => {
+    void notifications.getPermission().then(setPermission);
+    return lifecycle.subscribe((isForeground) => {
+      if (isForeground) void notifications.getPermission().then(setPermission);
+    });
+  }, [lifecycle, notifications]);
+
+  return {
+    permission,
+    requestPermission: () => void notifications.requestPermission().then(setPermission),
+  };
+}
