@@ -1,0 +1,3 @@
+export { AlertService } from './alert-service';
+export { AlertPrompts } from './components/alert-prompts';
+export { AlertsContext } from './hooks';

@@ -1,0 +1,35 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useTheme } from '@/shared/theme';
+
+import type { PlannedPhase } from '../describe-plan';
+
+const PHASE_COLORS = { work: 'work', short: 'shortBreak', long: 'longBreak' } as const;
+const MAX_PHASE_COUNT_FOR_WIDE_GAP = 15;
+
+interface RunTimelineProps {
+  phases: PlannedPhase[];
+  height: number;
+}
+
+/** One bar per phase, as wide as the phase is long. */
+export function RunTimeline({ phases, height }: RunTimelineProps): ReactElement {
+  const { colors } = useTheme();
+  const gap = phases.length > MAX_PHASE_COUNT_FOR_WIDE_GAP ? 2 : 3;
+  return (
+    <View aria-hidden style={[styles.timeline, { height, gap }]}>
+      {phases.map(({ kind, lengthSec }, index) => (
+        <View
+          key={index}
+          style={[styles.bar, { flexGrow: lengthSec, backgroundColor: colors[PHASE_COLORS[kind]] }]}
+        />
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  timeline: { flexDirection: 'row' },
+  bar: { flexBasis: 2, borderRadius: 6 },
+});
