@@ -37,6 +37,7 @@ export async function startAppRuntime(
       const { records } = account.scope;
       account.stop();
       store.setState({ account: null });
+      await account.alerts.cancelAlerts();
       if (signOutReason === 'accountDeleted') records.clear();
       await records.flush();
       records.close();
