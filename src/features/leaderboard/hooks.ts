@@ -1,0 +1,32 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+import { useMemo } from 'react';
+
+import { useOutboxEntries, useToday } from '@/shared/account';
+import type { LeaderboardEntry, LeaderboardPeriod } from '@/shared/api';
+import { createRequiredContext } from '@/shared/create-required-context';
+import { getPendingCommands } from '@/shared/outbox';
+import { useScreenQuery } from '@/shared/query';
+
+import { getPeriodStart, type LeaderboardService } from './leaderboard-service';
+import { dropRemovedFriend } from './standings';
+
+export const [LeaderboardContext, useLeaderboardService] =
+  createRequiredContext<LeaderboardService>('LeaderboardContext');
+
+interface CurrentLeaderboard {
+  /** Undefined until a response for the current day, week or month has reached this device. */
+  entries: LeaderboardEntry[] | undefined;
+  query: UseQueryResult;
+}
+
+export function useLeaderboard(period: LeaderboardPeriod): CurrentLeaderboard {
+  const query = useScreenQuery(useLeaderboardService().queries[period].options);
+  const periodStart = getPeriodStart(period, useToday().localDate);
+  const outboxEntries = useOutboxEntries();
+  const stored = query.data?.periodStart === periodStart ? query.data.entries : undefined;
+  const entries = useMemo(
+    () => stored && getPendingCommands(outboxEntries).reduce(dropRemovedFriend, stored),
+    [stored, outboxEntries],
+  );
+  return { entries, query };
+}

@@ -1,0 +1,2 @@
+export { getLiveStatus, type LiveStatus } from './live-status';
+export { startPresence } from './start-presence';

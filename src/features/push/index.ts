@@ -1,0 +1,1 @@
+export { startPush } from './start-push';
