@@ -3,10 +3,11 @@ import path from 'node:path';
 import { defineConfig } from '@playwright/test';
 
 import { findChromium } from './e2e/support/chromium';
+import type { ContractOptions } from './e2e/support/contract-fixtures';
 import type { ServerOptions } from './e2e/support/server-fixtures';
 import { BUILD_DIRECTORY } from './e2e/support/paths';
 
-export default defineConfig<object, ServerOptions>({
+export default defineConfig<ContractOptions, ServerOptions>({
   testDir: 'e2e',
   outputDir: path.join(BUILD_DIRECTORY, 'test-results'),
   fullyParallel: true,
@@ -32,7 +33,12 @@ export default defineConfig<object, ServerOptions>({
   projects: [
     { name: 'build-server', testMatch: 'build-server.setup.ts', timeout: 600_000 },
     { name: 'build-app', testMatch: 'build-app.setup.ts', timeout: 600_000 },
-    { name: 'contract', testMatch: '*.contract.ts', dependencies: ['build-server'] },
+    ...(['memory', 'server'] as const).map((backendName) => ({
+      name: `contract-${backendName}`,
+      testMatch: '*.contract.ts',
+      dependencies: ['build-server'],
+      use: { backendName },
+    })),
     { name: 'e2e', testMatch: '*.spec.ts', dependencies: ['build-server', 'build-app'] },
     {
       name: 'screenshots',

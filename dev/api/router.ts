@@ -45,8 +45,6 @@ for (const [route, handle] of Object.entries(authenticatedRoutes)) {
     handle({ ...context, account: authenticate(context.database, context.token) });
 }
 
-export const ROUTE_PATTERNS = Object.keys(handlers);
-
 const routeTable = Object.entries(handlers).map(([route, handle]) => ({
   pattern: new RegExp(`^${route.replace(/:\w+/g, '([^/]+)')}$`),
   handle,

@@ -70,6 +70,8 @@ export function createWebSocketPushChannel(
     signal.addEventListener('abort', () => socket.close());
 
     socket.onopen = () => {
+      // Android ignores `close` while the socket is still connecting.
+      if (signal.aborted) return socket.close();
       openedAtMs = Date.now();
       socket.send(JSON.stringify({ token: options.authToken, deviceToken }));
     };
