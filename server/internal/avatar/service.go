@@ -1,0 +1,112 @@
+// Package avatar converts, stores and deletes profile images.
+package avatar
+
+import (
+	"context"
+	"crypto/rand"
+	"log/slog"
+	"regexp"
+	"time"
+
+	"github.com/google/uuid"
+	"golang.org/x/sync/semaphore"
+	"gorm.io/gorm"
+
+	"salkim/server/internal/apperror"
+	"salkim/server/internal/database"
+	"salkim/server/internal/job"
+)
+
+// An upload that is not referenced after this time was interrupted.
+const uploadGracePeriod = time.Hour
+
+var (
+	keyPattern = regexp.MustCompile(`^[A-Z2-7]+\.jpg$`)
+	// One conversion of 25 megapixels takes up to 400 MB, so the process runs two at a time.
+	conversionSlots = semaphore.NewWeighted(2)
+)
+
+// Service implements the avatar routes.
+type Service struct {
+	DB     *gorm.DB
+	Bucket *Bucket
+	Queue  *job.Queue
+	Now    func() time.Time
+	Logger *slog.Logger
+}
+
+// GetURL returns the path that serves key, or nil for a nil key.
+func GetURL(key *string) *string {
+	if key == nil {
+		return nil
+	}
+	return new("/avatars/" + *key)
+}
+
+// ReplaceAvatar converts and stores upload. On any failure the user keeps the previous image.
+func (s *Service) ReplaceAvatar(ctx context.Context, userID uuid.UUID, upload []byte) error {
+	content, err := convertUpload(ctx, upload)
+	if err != nil {
+		return err
+	}
+	key := rand.Text() + ".jpg"
+	// setKey withdraws this record, so a crash between the two writes leaves no unreferenced object.
+	if err := s.DB.WithContext(ctx).Create(&fileDeletion{Key: key, DueAt: s.Now().Add(uploadGracePeriod)}).Error; err != nil {
+		return err
+	}
+	if err := s.Bucket.putObject(ctx, key, content); err != nil {
+		return err
+	}
+	return s.setKey(ctx, userID, &key)
+}
+
+// RemoveAvatar clears the user's image.
+func (s *Service) RemoveAvatar(ctx context.Context, userID uuid.UUID) error {
+	return s.setKey(ctx, userID, nil)
+}
+
+// GetImage returns the JPEG for key. A replaced image is not found, even before its object is deleted.
+func (s *Service) GetImage(ctx context.Context, key string) ([]byte, error) {
+	if !keyPattern.MatchString(key) {
+		return nil, apperror.ErrNotFound
+	}
+	var isCurrent bool
+	err := s.DB.WithContext(ctx).Raw(`SELECT EXISTS (SELECT FROM users WHERE avatar_key = $1)`, key).Row().Scan(&isCurrent)
+	if err != nil {
+		return nil, err
+	}
+	if !isCurrent {
+		return nil, apperror.ErrNotFound
+	}
+	return s.Bucket.getObject(ctx, key)
+}
+
+func (s *Service) setKey(ctx context.Context, userID uuid.UUID, key *string) error {
+	var previousKey *string
+	err := database.WithUserLock(ctx, s.DB, userID, func(tx *gorm.DB) error {
+		err := tx.Raw(`
+			WITH withdrawn AS (DELETE FROM file_deletions WHERE key = $2),
+			     updated AS (UPDATE users SET avatar_key = $2 WHERE id = $1)
+			SELECT avatar_key AS previous_key FROM users WHERE id = $1`,
+			userID, key).Row().Scan(&previousKey)
+		if err != nil {
+			return err
+		}
+		return s.RecordDeletion(tx, previousKey)
+	})
+	if err == nil {
+		s.StartDeletion(ctx, previousKey)
+	}
+	return err
+}
+
+func convertUpload(ctx context.Context, upload []byte) ([]byte, error) {
+	if err := checkHeader(upload); err != nil {
+		return nil, err
+	}
+	if err := conversionSlots.Acquire(ctx, 1); err != nil {
+		return nil, apperror.NewUnavailable("image conversion", err)
+	}
+	defer conversionSlots.Release(1)
+	return convertToJPEG(upload)
+}
