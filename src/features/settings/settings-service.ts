@@ -54,6 +54,11 @@ export class SettingsService {
     );
   }
 
+  /** Notifies the store's subscribers, because the permission decides which alerts can apply. */
+  notifyPermissionChange(): void {
+    this.store.setState({});
+  }
+
   update(changes: Partial<Settings>): void {
     this.store.setState(changes);
     this.records.write(RECORD_NAME, RECORD_FORMAT, this.store.getState());

@@ -2,6 +2,8 @@ import { useEffect, useState } from 'react';
 
 import { useAdapters, type NotificationPermission } from '@/shared/adapters';
 
+import { useSettingsService } from './hooks';
+
 export interface NotificationPermissionState {
   /** Undefined until the system has answered. */
   permission: NotificationPermission | undefined;
@@ -11,6 +13,7 @@ export interface NotificationPermissionState {
 /** Reads the permission again on each foreground, since the system settings can change it. */
 export function useNotificationPermission(): NotificationPermissionState {
   const { lifecycle, notifications } = useAdapters();
+  const settingsService = useSettingsService();
   const [permission, setPermission] = useState<NotificationPermission>();
 
   useEffect(() => {
@@ -20,8 +23,10 @@ export function useNotificationPermission(): NotificationPermissionState {
     });
   }, [lifecycle, notifications]);
 
-  return {
-    permission,
-    requestPermission: () => void notifications.requestPermission().then(setPermission),
-  };
+  async function requestPermission(): Promise<void> {
+    setPermission(await notifications.requestPermission());
+    settingsService.notifyPermissionChange();
+  }
+
+  return { permission, requestPermission };
 }
