@@ -87,6 +87,9 @@ export function ChartPlot({
       {axis.ticksSec.map((tickSec) => (
         <Line key={tickSec} {...getHorizontalLine(tickSec)} stroke={colors.separator} />
       ))}
+      {goalSec !== undefined && (
+        <Line {...getHorizontalLine(goalSec)} {...GOAL_LINE_STROKE} stroke={colors.success} />
+      )}
       {selectedIndex !== null && (
         <Line
           x1={selectedX}
@@ -101,9 +104,6 @@ export function ChartPlot({
       {buckets.map((bucket, index) => (
         <Bar key={index} {...getBarProps(bucket, index)} />
       ))}
-      {goalSec !== undefined && (
-        <Line {...getHorizontalLine(goalSec)} {...GOAL_LINE_STROKE} stroke={colors.success} />
-      )}
     </Svg>
   );
 }
