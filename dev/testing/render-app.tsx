@@ -50,6 +50,12 @@ export function skipTime(durationMs: number): void {
   jest.setSystemTime(Date.now() + durationMs);
 }
 
+/** Moves both clocks by `minutes`, and runs only the timers of the last second. */
+export async function passMinutes(minutes: number): Promise<void> {
+  skipTime(minutes * 60_000 - 1000);
+  await advanceTime(1000);
+}
+
 /** Renders the real routes on `device`, and resolves when startup has settled. */
 export async function renderApp({ adapters }: TestDevice, initialUrl = '/'): Promise<RenderedApp> {
   function AdaptersProvider({ children }: PropsWithChildren): ReactElement {
