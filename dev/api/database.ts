@@ -44,7 +44,7 @@ export interface Friendship {
   id: string;
   requesterId: string;
   addresseeId: string;
-  status: 'pending' | 'accepted' | 'declined' | 'cancelled' | 'removed';
+  status: 'pending' | 'accepted' | 'declined' | 'canceled' | 'removed';
   createdAtMs: number;
   updatedAt: string;
 }

@@ -129,7 +129,7 @@ test('an ETag matches until the history changes', async ({ backend }) => {
 
 test('the export has a byte order mark and no formula', async ({ backend }) => {
   const user = await backend.createUser();
-  await backend.uploadSessions(user, [
+  const [session] = await backend.uploadSessions(user, [
     { startedAt: toTimestamp('10:00'), presetId: randomUUID(), presetName: '=Çalışma' },
   ]);
 
@@ -137,5 +137,8 @@ test('the export has a byte order mark and no formula', async ({ backend }) => {
     responseType: 'arraybuffer',
   });
 
-  expect(Buffer.from(response.data).toString()).toMatch(/^\uFEFF.*\r?\n.*,'=Çalışma/);
+  expect(Buffer.from(response.data).toString()).toBe(
+    '\uFEFFdate,start,end,time_zone,focus_seconds,mode,preset_name,source,id\r\n' +
+      `${DATE},${DATE} 10:00:00,${DATE} 10:25:00,Europe/Istanbul,1500,custom,'=Çalışma,live,${session!.id}\r\n`,
+  );
 });

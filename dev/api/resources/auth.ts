@@ -40,13 +40,8 @@ export function authenticate(database: Database, token: string | null): Account 
 
 function consumeCode(database: Database, email: string, code: string): void {
   const stored = database.codesByEmail.get(email);
-  if (
-    !stored ||
-    stored.expiresAtMs <= database.getTimeMs() ||
-    stored.wrongAttemptCount >= MAX_WRONG_ATTEMPT_COUNT
-  ) {
-    throw new Refusal('invalid_code');
-  }
+  if (!stored || stored.expiresAtMs <= database.getTimeMs()) throw new Refusal('invalid_code');
+  if (stored.wrongAttemptCount >= MAX_WRONG_ATTEMPT_COUNT) throw new Refusal('rate_limited');
   if (stored.code !== code.replace(/\s/g, '')) {
     stored.wrongAttemptCount += 1;
     throw new Refusal('invalid_code');

@@ -22,37 +22,45 @@ function deleteRequestNotices(recipient: Account, sender: Account): void {
   );
 }
 
-function removeFriend({ database, friendship, account }: ActionContext): void {
-  if (friendship.status !== 'accepted') return;
-  friendships.setStatus(database, friendship, 'removed');
-  friendships.sendNotice(database, friendship, account, 'removed');
+/** The other side's action on a request is reported as if the request did not exist. */
+function checkSide(userId: string, { id }: Account): void {
+  if (userId !== id) throw new Refusal('not_found');
+}
+
+/** Succeeds, with no change, on a friendship that has already ended in any way. */
+function endFriendship(
+  { database, friendship, account, other }: ActionContext,
+  finalStatus: 'declined' | 'canceled' | 'removed',
+): void {
+  if (friendship.status !== 'pending' && friendship.status !== 'accepted') return;
+  const expectedStatus = finalStatus === 'removed' ? 'accepted' : 'pending';
+  if (friendship.status !== expectedStatus) throw new Refusal('request_not_open');
+
+  friendships.setStatus(database, friendship, finalStatus);
+  if (finalStatus === 'removed') friendships.sendNotice(database, friendship, account, 'removed');
+  if (finalStatus === 'canceled') other.events.emit({ type: 'friend_removed' });
 }
 
 const actionHandlers: Record<FriendAction, (context: ActionContext) => void> = {
   accept({ database, friendship, account }) {
-    if (friendship.addresseeId !== account.id) throw new Refusal('request_not_open');
-    if (friendship.status === 'accepted') return;
+    checkSide(friendship.addresseeId, account);
+    // Only an accepted request reaches these two, so this is a replay.
+    if (friendship.status === 'accepted' || friendship.status === 'removed') return;
     if (friendship.status !== 'pending') throw new Refusal('request_not_open');
     friendships.acceptRequest(database, friendship);
   },
 
-  decline({ database, friendship, account }) {
-    if (friendship.addresseeId !== account.id || friendship.status === 'accepted') {
-      throw new Refusal('request_not_open');
-    }
-    if (friendship.status === 'pending') friendships.setStatus(database, friendship, 'declined');
+  decline(context) {
+    checkSide(context.friendship.addresseeId, context.account);
+    endFriendship(context, 'declined');
   },
 
-  cancel({ database, friendship, account, other }) {
-    if (friendship.requesterId !== account.id || friendship.status === 'accepted') {
-      throw new Refusal('request_not_open');
-    }
-    if (friendship.status !== 'pending') return;
-    friendships.setStatus(database, friendship, 'cancelled');
-    deleteRequestNotices(other, account);
+  cancel(context) {
+    checkSide(context.friendship.requesterId, context.account);
+    endFriendship(context, 'canceled');
   },
 
-  remove: removeFriend,
+  remove: (context) => endFriendship(context, 'removed'),
 
   block(context) {
     const { database, friendship, account, other } = context;
@@ -63,8 +71,10 @@ const actionHandlers: Record<FriendAction, (context: ActionContext) => void> = {
     deleteRequestNotices(other, account);
 
     const active = friendships.findActiveFriendship(database, account, other);
-    if (active?.status === 'pending') friendships.setStatus(database, active, 'removed');
-    else if (active) removeFriend({ ...context, friendship: active });
+    if (!active) return;
+    const requestStatus = active.requesterId === account.id ? 'canceled' : 'declined';
+    const finalStatus = active.status === 'accepted' ? 'removed' : requestStatus;
+    endFriendship({ ...context, friendship: active }, finalStatus);
   },
 
   unblock({ account, other }) {

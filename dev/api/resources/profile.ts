@@ -21,7 +21,11 @@ export function getProfile({ profile }: Account): Profile {
   return profile;
 }
 
-export function toUser(account: Account): User {
+export function getTimeZone({ profile }: Account): string {
+  return profile?.timeZone ?? 'UTC';
+}
+
+function toUser(account: Account): User {
   const { id, email, createdAt } = account;
   return { id, email, createdAt, ...getProfile(account) };
 }

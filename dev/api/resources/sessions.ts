@@ -9,7 +9,7 @@ import type { Routes } from '../route';
 import { localDateSchema, uuidSchema } from '../schemas';
 import { getDailyTotal, listSessions } from './daily-totals';
 import { listFriendAccounts } from './friendships';
-import { getProfile } from './profile';
+import { getTimeZone } from './profile';
 import { parseSession, validateSession } from './session-validation';
 
 const MAX_RANGE_DAY_COUNT = 366;
@@ -39,7 +39,7 @@ export const sessionRoutes: Routes = {
   },
 
   'POST /sessions'({ database, account, body }) {
-    const session = parseSession(body, getProfile(account).timeZone);
+    const session = parseSession(body, getTimeZone(account));
     validateSession(session, database.getTimeMs());
 
     const existing = account.sessions.get(session.id);

@@ -7,12 +7,12 @@ import type { Account, Database } from '../database';
 import { parseInput } from '../http';
 import type { Routes } from '../route';
 import { listDailyTotals } from './daily-totals';
-import { getProfile } from './profile';
+import { getTimeZone } from './profile';
 
 const querySchema = v.object({ period: v.picklist(['day', 'week', 'month', 'year', 'fiveYears']) });
 
 export function getToday(database: Database, account: Account): string {
-  return getLocalDate(database.getTimeMs(), getProfile(account).timeZone);
+  return getLocalDate(database.getTimeMs(), getTimeZone(account));
 }
 
 export function getPeriodStart(period: StatsPeriod, today: string): string {
