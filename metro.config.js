@@ -9,4 +9,9 @@ if (!apiUrl.startsWith('https://') || !URL.canParse(apiUrl)) {
   );
 }
 
-module.exports = getDefaultConfig(__dirname);
+const config = getDefaultConfig(__dirname);
+
+// The address is inlined during transformation, so a cached file must not outlive it.
+config.cacheVersion = apiUrl;
+
+module.exports = config;
