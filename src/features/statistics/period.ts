@@ -3,7 +3,7 @@ import {
   addDays,
   countDaysBetween,
   getMonthStart,
-  getWeekdayIndex,
+  getPeriodStart,
   type LocalDate,
 } from '@/shared/time';
 
@@ -15,22 +15,6 @@ export interface PeriodRange {
   period: StatsPeriod;
   start: LocalDate;
   end: LocalDate;
-}
-
-function getPeriodStart(period: StatsPeriod, localDate: LocalDate): LocalDate {
-  const year = Number(localDate.slice(0, 4));
-  switch (period) {
-    case 'day':
-      return localDate;
-    case 'week':
-      return addDays(localDate, -getWeekdayIndex(localDate));
-    case 'month':
-      return getMonthStart(localDate);
-    case 'year':
-      return `${year}-01-01`;
-    case 'fiveYears':
-      return `${year - 4}-01-01`;
-  }
 }
 
 function addPeriods(period: StatsPeriod, start: LocalDate, periodCount: number): LocalDate {
