@@ -1,3 +1,4 @@
+import { LinearGradient } from 'expo-linear-gradient';
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import type { ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
@@ -22,50 +23,59 @@ export function TabBar({ state, descriptors, navigation }: BottomTabBarProps): R
   const width = Math.min(windowWidth, sizes.maxContentWidth) - 2 * margin;
 
   return (
-    <View role="tablist" style={[styles.bar, { bottom, width }]}>
-      <SlidingHighlight
-        selectedIndex={state.index}
-        itemCount={state.routes.length}
-        style={styles.highlight}
+    <>
+      {/* Fades out the content that scrolls behind and below the capsule. */}
+      <LinearGradient
+        colors={[`${colors.background}00`, colors.background]}
+        locations={[0, 0.55]}
+        style={[styles.fade, { height: bottom + TAB_BAR_HEIGHT }]}
       />
-      {state.routes.map((route, index) => {
-        const { title = route.name, tabBarIcon } = descriptors[route.key]?.options ?? {};
-        const isSelected = index === state.index;
-        const color = isSelected ? 'work' : 'textSecondary';
+      <View role="tablist" style={[styles.bar, { bottom, width }]}>
+        <SlidingHighlight
+          selectedIndex={state.index}
+          itemCount={state.routes.length}
+          style={styles.highlight}
+        />
+        {state.routes.map((route, index) => {
+          const { title = route.name, tabBarIcon } = descriptors[route.key]?.options ?? {};
+          const isSelected = index === state.index;
+          const color = isSelected ? 'work' : 'textSecondary';
 
-        function selectTab(): void {
-          const event = navigation.emit({
-            type: 'tabPress',
-            target: route.key,
-            canPreventDefault: true,
-          });
-          if (!isSelected && !event.defaultPrevented) navigation.navigate(route.name, route.params);
-        }
+          function selectTab(): void {
+            const event = navigation.emit({
+              type: 'tabPress',
+              target: route.key,
+              canPreventDefault: true,
+            });
+            if (!isSelected && !event.defaultPrevented)
+              navigation.navigate(route.name, route.params);
+          }
 
-        return (
-          <PressableScale
-            key={route.key}
-            role="tab"
-            aria-label={title}
-            aria-selected={isSelected}
-            haptic="selection"
-            onPress={selectTab}
-            style={styles.tab}
-          >
-            {tabBarIcon?.({ focused: isSelected, color: colors[color], size: 22 })}
-            <Text
-              variant={isSelected ? 'microStrong' : 'micro'}
-              color={color}
-              numberOfLines={1}
-              adjustsFontSizeToFit
-              maxFontSizeMultiplier={1.2}
+          return (
+            <PressableScale
+              key={route.key}
+              role="tab"
+              aria-label={title}
+              aria-selected={isSelected}
+              haptic="selection"
+              onPress={selectTab}
+              style={styles.tab}
             >
-              {title}
-            </Text>
-          </PressableScale>
-        );
-      })}
-    </View>
+              {tabBarIcon?.({ focused: isSelected, color: colors[color], size: 22 })}
+              <Text
+                variant={isSelected ? 'microStrong' : 'micro'}
+                color={color}
+                numberOfLines={1}
+                adjustsFontSizeToFit
+                maxFontSizeMultiplier={1.2}
+              >
+                {title}
+              </Text>
+            </PressableScale>
+          );
+        })}
+      </View>
+    </>
   );
 }
 
@@ -82,6 +92,7 @@ const useStyles = createThemedStyles(({ colors, radius }) => ({
     backgroundColor: colors.card,
     boxShadow: `0 6px 20px ${colors.shadow}`,
   },
+  fade: { position: 'absolute', right: 0, bottom: 0, left: 0, pointerEvents: 'none' },
   highlight: { backgroundColor: colors.workTint },
   tab: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: 2 },
 }));

@@ -48,7 +48,7 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactEleme
 }
 
 function Toast({ message, tone = 'info' }: ToastOptions): ReactElement {
-  const { tones } = useTheme();
+  const { colors } = useTheme();
   const styles = useStyles();
   const marginBottom = useTabBarOffset() + TAB_BAR_HEIGHT + spacing.md;
   const Icon = STATUS_ICONS[tone];
@@ -61,8 +61,8 @@ function Toast({ message, tone = 'info' }: ToastOptions): ReactElement {
       exiting={FadeOut.duration(motion.fastMs)}
       style={[styles.toast, { marginBottom }]}
     >
-      <Icon size={20} color={tones[tone].color} />
-      <Text variant="label" style={styles.message}>
+      <Icon size={20} color={colors.background} />
+      <Text variant="label" color="background" style={styles.message}>
         {message}
       </Text>
     </Animated.View>
@@ -80,7 +80,7 @@ const useStyles = createThemedStyles(({ colors, radius, sizes }) => ({
     maxWidth: sizes.maxContentWidth,
     padding: spacing.lg,
     borderRadius: radius.field,
-    backgroundColor: colors.thumb,
+    backgroundColor: colors.text,
     boxShadow: `0 6px 24px ${colors.shadow}`,
   },
   message: { flex: 1 },

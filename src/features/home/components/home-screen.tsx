@@ -8,7 +8,7 @@ import { SyncBanner } from '@/features/sync';
 import { useTimerState } from '@/features/timer';
 import { useAccountScope } from '@/shared/account';
 import { Glow, Screen } from '@/shared/components';
-import { spacing } from '@/shared/theme';
+import { spacing, useTheme } from '@/shared/theme';
 
 import { getPhaseKind, PHASE_TONES } from '../timer-display';
 import { useBlockToasts } from '../use-block-toasts';
@@ -18,8 +18,12 @@ import { TimerDial } from './timer-dial';
 import { TodayCard } from './today-card';
 import { ToneCrossFade } from './tone-cross-fade';
 
+/** A stronger light glow would take the phase label under a contrast of 4.5. */
+const GLOW_INTENSITIES = { light: 0.04, dark: 0.18 };
+
 export function HomeScreen(): ReactElement {
   const { queryClient } = useAccountScope();
+  const { scheme } = useTheme();
   const plan = useSelectedPlan();
   const state = useTimerState();
   useBlockToasts();
@@ -41,7 +45,11 @@ export function HomeScreen(): ReactElement {
       background={
         <ToneCrossFade
           tone={PHASE_TONES[getPhaseKind(state)]}
-          renderLayer={({ color }) => state.status === 'running' && <Glow color={color} />}
+          renderLayer={({ color }) =>
+            state.status === 'running' && (
+              <Glow color={color} intensity={GLOW_INTENSITIES[scheme]} />
+            )
+          }
         />
       }
       onRefresh={() => queryClient.invalidateQueries()}

@@ -20,7 +20,7 @@ import {
 import { TimerRing } from './timer-ring';
 
 const MIN_DIAMETER = 216;
-const MAX_DIAMETER = 320;
+const MAX_DIAMETER = 296;
 
 /** The ring and its labels. It takes the height that the rest of Home leaves. */
 export function TimerDial({ plan }: { plan: Plan }): ReactElement {
@@ -107,7 +107,8 @@ function CycleDots({ dots, tone, label }: CycleDotsProps): ReactElement {
             width: dot === 'current' ? size * 2.75 : size,
             height: size,
             borderRadius: radius.capsule,
-            backgroundColor: dot === 'upcoming' ? colors.toggleOff : colors[tone],
+            backgroundColor: colors[dot === 'upcoming' ? 'textSecondary' : tone],
+            opacity: dot === 'upcoming' ? 0.35 : 1,
           }}
         />
       ))}
