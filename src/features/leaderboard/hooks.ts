@@ -6,8 +6,9 @@ import type { LeaderboardEntry, LeaderboardPeriod } from '@/shared/api';
 import { createRequiredContext } from '@/shared/create-required-context';
 import { getPendingCommands } from '@/shared/outbox';
 import { useScreenQuery } from '@/shared/query';
+import { getPeriodStart } from '@/shared/time';
 
-import { getPeriodStart, type LeaderboardService } from './leaderboard-service';
+import type { LeaderboardService } from './leaderboard-service';
 import { dropRemovedFriend } from './standings';
 
 export const [LeaderboardContext, useLeaderboardService] =

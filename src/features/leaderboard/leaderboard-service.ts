@@ -5,7 +5,7 @@ import type { Unsubscribe } from '@/shared/adapters';
 import { localDateSchema, publicUserSchema, type LeaderboardPeriod } from '@/shared/api';
 import type { Command } from '@/shared/outbox';
 import { createStoredQuery, type StoredQuery } from '@/shared/query';
-import { addDays, getMonthStart, getWeekdayIndex, type LocalDate } from '@/shared/time';
+import { getPeriodStart } from '@/shared/time';
 
 import { dropRemovedFriend } from './standings';
 
@@ -18,11 +18,6 @@ const leaderboardSchema = v.object({
 });
 
 export type StoredLeaderboard = v.InferOutput<typeof leaderboardSchema>;
-
-export function getPeriodStart(period: LeaderboardPeriod, today: LocalDate): LocalDate {
-  if (period === 'month') return getMonthStart(today);
-  return period === 'week' ? addDays(today, -getWeekdayIndex(today)) : today;
-}
 
 /** The server's three leaderboards, each stored with the period that it belongs to. */
 export class LeaderboardService {

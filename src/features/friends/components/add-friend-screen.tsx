@@ -22,7 +22,7 @@ export function AddFriendScreen(): ReactElement {
   const { t } = useLocalization();
   const { api } = useAccountScope();
   const search = useMutation({ mutationFn: (username: string) => api.findUser(username) });
-  const { control, handleSubmit } = useForm({
+  const { control, formState, handleSubmit } = useForm({
     resolver: valibotResolver(searchSchema),
     defaultValues: { username: '' },
   });
@@ -65,7 +65,7 @@ export function AddFriendScreen(): ReactElement {
         isLoading={search.isPending}
         onPress={() => void submitSearch()}
       />
-      {search.data && <SearchResultCard key={search.submittedAt} user={search.data.user} />}
+      {search.data && <SearchResultCard key={formState.submitCount} user={search.data.user} />}
       {isNotFound && (
         <EmptyState
           illustration="search"

@@ -1,4 +1,3 @@
-import Clock from 'lucide-react-native/icons/clock';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -75,7 +74,7 @@ export function RelationRow({ relation, onAction, onOpenOptions }: RelationRowPr
         trailing={
           <View style={styles.trailing}>
             {isPending(relation) && (
-              <Pill label={t('common.pending')} icon={Clock} tone="warning" size="small" />
+              <Pill label={t('common.pending')} tone="warning" size="small" />
             )}
             {renderControl()}
           </View>

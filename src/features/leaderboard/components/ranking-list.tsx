@@ -82,7 +82,6 @@ export function RankingList({
     <View style={styles.container}>
       <ScreenList
         ref={listRef}
-        testID="leaderboard-list"
         data={items}
         renderItem={renderItem}
         keyExtractor={(item) => (item === 'podium' ? item : item.user.id)}

@@ -1,5 +1,4 @@
 import Check from 'lucide-react-native/icons/check';
-import Clock from 'lucide-react-native/icons/clock';
 import UserMinus from 'lucide-react-native/icons/user-minus';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import type { ReactElement } from 'react';
@@ -58,7 +57,7 @@ export function NoticeRow({
             {isNew && <Pill label={t('notices.new')} tone="work" size="small" />}
             {isAcceptedRequest &&
               (isPending(relation) ? (
-                <Pill label={t('common.pending')} icon={Clock} tone="warning" size="small" />
+                <Pill label={t('common.pending')} tone="warning" size="small" />
               ) : (
                 <Pill label={t('notices.requestAccepted')} tone="success" size="small" />
               ))}

@@ -1,0 +1,197 @@
+import type { Page } from '@playwright/test';
+
+import { expect, test, type Phone } from './support';
+
+/** Well under the refresh interval, so that only an event can explain an update. */
+const PUSH_TIMEOUT_MS = 8000;
+
+async function openTab(page: Page, name: string) {
+  await page.getByRole('tab', { name, exact: true }).last().click();
+}
+
+async function press(page: Page, name: string) {
+  await page.getByRole('button', { name, exact: true }).last().click();
+}
+
+for (const isWebSocketCut of [false, true]) {
+  test.describe(isWebSocketCut ? 'with the WebSocket cut' : 'with the WebSocket', () => {
+    const expectUpdate = expect.configure({ timeout: PUSH_TIMEOUT_MS });
+
+    /** With the socket cut, runs the next 15-second refresh. Otherwise the event must do it. */
+    async function deliverUpdate(advanceClock: (duration: { seconds: number }) => Promise<void>) {
+      if (isWebSocketCut) await advanceClock({ seconds: 15 });
+    }
+
+    /** An event that is published before the socket connects is not replayed. */
+    async function waitForHome(phone: Phone) {
+      await expect(phone.page.getByRole('heading', { name: 'Friends now' })).toBeVisible();
+      await expect(phone.page.getByLabel('Loading')).toHaveCount(0);
+    }
+
+    test('Acceptance check 7: a request shows a badge, and accepting it makes two friends', async ({
+      server,
+      openApp,
+      advanceClock,
+    }) => {
+      const ada = await server.createUser({ displayName: 'Ada' });
+      const bora = await server.createUser({ displayName: 'Bora' });
+      const boraPhone = await openApp({ user: bora, isWebSocketCut });
+      const adaPhone = await openApp({ user: ada, isWebSocketCut });
+      const [adaPage, boraPage] = [adaPhone.page, boraPhone.page];
+      await waitForHome(boraPhone);
+
+      await press(adaPage, 'Add a friend to compete');
+      await adaPage.getByRole('textbox', { name: 'Username' }).fill(bora.username.toUpperCase());
+      await press(adaPage, 'Search');
+      await press(adaPage, 'Send request');
+      await expect(adaPage.getByText('Request sent')).toBeVisible();
+      await press(adaPage, 'Back');
+
+      await deliverUpdate(advanceClock);
+      const boraBell = boraPage.getByRole('button', { name: 'Notifications, 1 unread' });
+      await expectUpdate(boraBell).toHaveText('1');
+      await boraBell.click();
+      await press(boraPage, 'Accept Ada’s request');
+      await expect(boraPage.getByText('Accepted', { exact: true })).toBeVisible();
+
+      await deliverUpdate(advanceClock);
+      const adaBell = adaPage.getByRole('button', { name: 'Notifications, 1 unread' });
+      await expectUpdate(adaBell).toBeVisible();
+      await adaBell.click();
+      await expect(adaPage.getByText('Bora accepted your friend request')).toBeVisible();
+
+      for (const [page, friendName] of [
+        [adaPage, 'Bora'],
+        [boraPage, 'Ada'],
+      ] as const) {
+        await press(page, 'Back');
+        await expect(
+          page.getByRole('button', { name: 'Notifications', exact: true }),
+        ).toBeVisible();
+        await openTab(page, 'Friends');
+        await expect(page.getByRole('heading', { name: '1 friend' })).toBeVisible();
+        await expect(page.getByRole('button', { name: `Options for ${friendName}` })).toBeVisible();
+      }
+    });
+
+    test('Acceptance check 8: a friend shows as working, and disappears once removed', async ({
+      server,
+      openApp,
+      advanceClock,
+    }) => {
+      const ada = await server.createUser({ displayName: 'Ada' });
+      const bora = await server.createUser({ displayName: 'Bora' });
+      await server.makeFriends(ada, bora);
+      const { page: adaPage } = await openApp({ user: ada, isWebSocketCut });
+      const { page: boraPage } = await openApp({ user: bora, isWebSocketCut });
+      await expect(adaPage.getByRole('button', { name: 'Bora, Idle' })).toBeVisible();
+      await expect(boraPage.getByRole('button', { name: 'Ada, Idle' })).toBeVisible();
+
+      const presenceResponse = boraPage.waitForResponse('**/presence');
+      await press(boraPage, 'Start');
+      await presenceResponse;
+      await deliverUpdate(advanceClock);
+      await expectUpdate(adaPage.getByRole('button', { name: /^Bora, Working/ })).toBeVisible();
+
+      await openTab(adaPage, 'Friends');
+      await press(adaPage, 'Options for Bora');
+      await press(adaPage, 'Remove friend');
+      await expect(adaPage.getByRole('heading', { name: 'Remove Bora?' })).toBeVisible();
+      const removalResponse = adaPage.waitForResponse('**/remove');
+      await press(adaPage, 'Remove friend');
+      await removalResponse;
+      await openTab(adaPage, 'Home');
+      await deliverUpdate(advanceClock);
+
+      for (const page of [adaPage, boraPage]) {
+        const emptyStrip = page.getByRole('button', { name: 'Add a friend to compete' });
+        await expectUpdate(emptyStrip).toBeVisible();
+        await expect(page.getByRole('button', { name: /^(Ada|Bora),/ })).toHaveCount(0);
+      }
+    });
+
+    test('Acceptance check 9: Daily ranks 3.5 h over 2.0 h and highlights the user', async ({
+      server,
+      openApp,
+      advanceClock,
+    }) => {
+      const ada = await server.createUser({ displayName: 'Ada' });
+      const bora = await server.createUser({ displayName: 'Bora' });
+      await server.makeFriends(ada, bora);
+      await server.uploadSessions(ada, [
+        { startedAt: '2027-01-13T07:00:00+03:00', focusSec: 7200 },
+      ]);
+      await server.uploadSessions(bora, [
+        { startedAt: '2027-01-13T05:00:00+03:00', focusSec: 5400 },
+      ]);
+      const { page: adaPage } = await openApp({ user: ada, path: '/friends', isWebSocketCut });
+      const { page: boraPage } = await openApp({ user: bora, path: '/friends', isWebSocketCut });
+      for (const page of [adaPage, boraPage]) {
+        await openTab(page, 'Leaderboard');
+        await openTab(page, 'Daily');
+      }
+      await expect(adaPage.getByLabel('Rank 1, Ada (you), 2.0 h')).toBeVisible();
+      await expect(boraPage.getByLabel('Rank 2, Bora (you), 1.5 h')).toBeVisible();
+
+      await server.uploadSessions(bora, [
+        { startedAt: '2027-01-13T07:00:00+03:00', focusSec: 7200 },
+      ]);
+      await deliverUpdate(advanceClock);
+
+      await expectUpdate(adaPage.getByLabel('Rank 1, Bora, 3.5 h')).toBeVisible();
+      await expectUpdate(boraPage.getByLabel('Rank 1, Bora (you), 3.5 h')).toBeVisible();
+      const adaEntry = adaPage.getByLabel('Rank 2, Ada (you), 2.0 h');
+      await expect(adaEntry.getByText('Ada (you)')).toHaveCSS('color', 'rgb(201, 51, 28)');
+      await expect(adaPage.getByText('1h 30m behind Bora')).toBeVisible();
+    });
+  });
+}
+
+test('with 200 friends, the user’s rank stays in view', async ({ server, openApp }) => {
+  const user = await server.createUser({ displayName: 'Ada' });
+  const startedAt = '2027-01-13T06:00:00+03:00';
+  await server.uploadSessions(user, [{ startedAt, focusSec: 3030 }]);
+  for (let batchStart = 1; batchStart <= 200; batchStart += 20) {
+    const numbers = Array.from({ length: 20 }, (_, offset) => batchStart + offset);
+    await Promise.all(
+      numbers.map(async (number) => {
+        const friend = await server.createUser({ displayName: `Friend ${number}` });
+        await server.makeFriends(friend, user);
+        await server.uploadSessions(friend, [{ startedAt, focusSec: number * 60 }]);
+      }),
+    );
+  }
+  const { page } = await openApp({ user, path: '/friends' });
+  await openTab(page, 'Leaderboard');
+  const ownRow = page.getByLabel('Rank 151, Ada (you), 0.8 h');
+  const pinnedRow = page.getByRole('button').filter({ has: ownRow });
+  await expect(pinnedRow).toBeInViewport();
+
+  await pinnedRow.click();
+  await expect(pinnedRow).toHaveCount(0);
+  await expect(ownRow).toBeInViewport();
+
+  await page.mouse.move(195, 400);
+  await page.mouse.wheel(0, 10_000);
+  await expect(page.getByLabel('Rank 201, Friend 1, 0.0 h')).toBeInViewport();
+  await expect(pinnedRow).toBeInViewport();
+});
+
+test('signing out during a block turns the user idle for their friends', async ({
+  server,
+  openApp,
+}) => {
+  const ada = await server.createUser({ displayName: 'Ada' });
+  const bora = await server.createUser({ displayName: 'Bora' });
+  await server.makeFriends(ada, bora);
+  const { page: adaPage } = await openApp({ user: ada });
+  const { page: boraPage } = await openApp({ user: bora });
+  await press(boraPage, 'Start');
+  await expect(adaPage.getByRole('button', { name: /^Bora, Working/ })).toBeVisible();
+
+  await openTab(boraPage, 'Profile');
+  await press(boraPage, 'Sign out');
+  await boraPage.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click();
+
+  await expect(adaPage.getByRole('button', { name: 'Bora, Idle' })).toBeVisible();
+});
