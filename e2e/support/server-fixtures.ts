@@ -25,7 +25,9 @@ export const test = base.extend<ServerFixtures, ServerOptions & { serverProcess:
 
   serverProcess: [
     async ({ isSeeded }, provide) => {
-      const serverProcess = await startServerProcess({ SEED: String(isSeeded) });
+      // The seeded history ends at the server's start time, which must be the tests'.
+      const settings = { SEED: String(isSeeded), CLOCK_START: START_TIME };
+      const serverProcess = await startServerProcess(settings);
       await provide(serverProcess);
       await serverProcess.stop();
     },
