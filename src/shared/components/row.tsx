@@ -12,6 +12,7 @@ import { Text } from './text';
 
 /** With less room than this for the icon and the title, `trailing` wraps to a second line. */
 const MIN_CONTENT_WIDTH = 128;
+const MIN_CONTENT_WIDTH_WITHOUT_ICON = 96;
 
 interface RowProps {
   title: string;
@@ -28,6 +29,8 @@ interface RowProps {
   /** A validation message for the control in `trailing`. */
   error?: string;
   onPress?(): void;
+  /** False for a row that acts in place, without opening anything. */
+  hasChevron?: boolean;
   isDestructive?: boolean;
   isDisabled?: boolean;
 }
@@ -44,11 +47,13 @@ export function Row({
   error,
   onPress,
   isDestructive = false,
+  hasChevron = !isDestructive,
   isDisabled,
 }: RowProps): ReactElement {
   const { colors } = useTheme();
   const { fontScale } = useWindowDimensions();
-  const contentStyle = [styles.content, { flexBasis: MIN_CONTENT_WIDTH * Math.min(fontScale, 2) }];
+  const minWidth = icon || leading ? MIN_CONTENT_WIDTH : MIN_CONTENT_WIDTH_WITHOUT_ICON;
+  const contentStyle = [styles.content, { flexBasis: minWidth * Math.min(fontScale, 2) }];
 
   const content = (
     <>
@@ -69,7 +74,7 @@ export function Row({
           {value}
         </Text>
       )}
-      {onPress && !trailing && !isDestructive && (
+      {onPress && !trailing && hasChevron && (
         <ChevronRight size={18} color={colors.textSecondary} />
       )}
     </>
