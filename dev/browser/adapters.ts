@@ -10,7 +10,7 @@ import { deviceStorage as storage } from '@/shared/adapters/device/storage';
 import type * as types from '@/shared/adapters/types';
 
 import { createFakeNetwork } from '../fakes/device-state';
-import { createFakeHaptics, createFakeScreenLock } from '../fakes/outputs';
+import { createFakeFileCache, createFakeHaptics, createFakeScreenLock } from '../fakes/outputs';
 import { createFakeUuid as createUuid } from '../fakes/uuid';
 import { createBrowserNotifications } from './notifications';
 import { TOKEN_STORAGE_KEY } from './page-contract';
@@ -84,6 +84,7 @@ export function createBrowserAdapters(baseUrl: string, clock: types.Clock): type
     screenLock,
     imagePicker,
     sharing: createSharing(sharedTexts),
+    fileCache: createFakeFileCache(),
     TimePicker: BrowserTimePicker,
     createPushChannel: (options) =>
       createWebSocketPushChannel({ baseUrl, lifecycle, network, storage, createUuid }, options),

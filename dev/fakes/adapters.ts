@@ -25,6 +25,7 @@ export interface FakeAdapters extends Adapters {
   screenLock: outputs.FakeScreenLock;
   imagePicker: pickers.FakeImagePicker;
   sharing: outputs.FakeSharing;
+  fileCache: outputs.FakeFileCache;
   timePicker: pickers.FakeTimePicker;
   push: FakePush;
   api: MemoryApi;
@@ -72,6 +73,7 @@ export function createFakeAdapters(options: FakeAdapterOptions = {}): FakeAdapte
     screenLock: outputs.createFakeScreenLock(),
     imagePicker: pickers.createFakeImagePicker(),
     sharing: outputs.createFakeSharing(),
+    fileCache: outputs.createFakeFileCache(),
     TimePicker: timePicker.Component,
     createPushChannel: push.createChannel,
     createUuid: createFakeUuid,

@@ -1,4 +1,4 @@
-import type { Haptics, ScreenLock, Sharing, SoundPlayer } from '@/shared/adapters/types';
+import type { FileCache, Haptics, ScreenLock, Sharing, SoundPlayer } from '@/shared/adapters/types';
 
 export interface FakeSound extends SoundPlayer {
   getChimeCount(): number;
@@ -15,6 +15,10 @@ export interface FakeScreenLock extends ScreenLock {
 export interface FakeSharing extends Sharing {
   readonly sharedTexts: string[];
   readonly sharedFiles: { fileName: string; text: string }[];
+}
+
+export interface FakeFileCache extends FileCache {
+  isCleared(): boolean;
 }
 
 export function createFakeSound(): FakeSound {
@@ -54,5 +58,15 @@ export function createFakeSharing(): FakeSharing {
     async shareCsv(fileName, content) {
       sharedFiles.push({ fileName, text: new TextDecoder().decode(new Uint8Array(content)) });
     },
+  };
+}
+
+export function createFakeFileCache(): FakeFileCache {
+  let isCleared = false;
+  return {
+    async clear() {
+      isCleared = true;
+    },
+    isCleared: () => isCleared,
   };
 }

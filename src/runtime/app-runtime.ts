@@ -38,7 +38,11 @@ export async function startAppRuntime(
       account.stop();
       store.setState({ account: null });
       await account.alerts.cancelAlerts();
-      if (signOutReason === 'accountDeleted') records.clear();
+      if (signOutReason === 'accountDeleted') {
+        records.clear();
+        // The system also evicts these files, so a failure must not block the next sign-in.
+        adapters.fileCache.clear().catch(() => undefined);
+      }
       await records.flush();
       records.close();
     }

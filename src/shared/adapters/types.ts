@@ -148,6 +148,11 @@ export interface Sharing {
   shareCsv(fileName: string, content: ArrayBuffer): Promise<void>;
 }
 
+export interface FileCache {
+  /** Deletes exported files, picked photos and downloaded avatars. */
+  clear(): Promise<void>;
+}
+
 /** Everything that the app takes from the device. Each entry point supplies one set. */
 export interface Adapters {
   clock: Clock;
@@ -163,6 +168,7 @@ export interface Adapters {
   screenLock: ScreenLock;
   imagePicker: ImagePicker;
   sharing: Sharing;
+  fileCache: FileCache;
   TimePicker: ComponentType<TimePickerProps>;
   createPushChannel(options: PushChannelOptions): PushChannel;
   createUuid(): string;

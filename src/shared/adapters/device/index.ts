@@ -1,6 +1,7 @@
 import { randomUUID } from 'expo-crypto';
 
 import type { Adapters } from '../types';
+import { deviceFileCache } from './file-cache';
 import { deviceHaptics } from './haptics';
 import { deviceImagePicker } from './image-picker';
 import { createAppLifecycle } from './lifecycle';
@@ -36,6 +37,7 @@ export function createDeviceAdapters(baseUrl: string): Adapters {
     screenLock: deviceScreenLock,
     imagePicker: deviceImagePicker,
     sharing: deviceSharing,
+    fileCache: deviceFileCache,
     TimePicker,
     createPushChannel: (options) => createWebSocketPushChannel(pushDependencies, options),
     createUuid: randomUUID,
