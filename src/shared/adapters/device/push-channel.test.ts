@@ -34,8 +34,8 @@ afterEach(async () => {
 
 function createChannel(adapters = createFakeAdapters()) {
   const baseUrl = `http://127.0.0.1:${(server.address() as AddressInfo).port}`;
-  const registerDevice = jest.fn(async (_deviceToken: string) => undefined);
-  const unregisterDevice = jest.fn(async (_deviceToken: string) => undefined);
+  const registerDevice = jest.fn().mockResolvedValue(undefined);
+  const unregisterDevice = jest.fn().mockResolvedValue(undefined);
   const channel = createWebSocketPushChannel(
     { ...adapters, baseUrl },
     { authToken: 'auth-token', registerDevice, unregisterDevice },
