@@ -32,7 +32,7 @@ export async function listEnglishTexts(page: Page): Promise<string[]> {
     .evaluateAll((elements) =>
       elements.flatMap((element) => [
         element.getAttribute('aria-label') ?? '',
-        ...[...element.childNodes].map((node) => node.nodeValue?.trim() ?? ''),
+        ...Array.from(element.childNodes, (node) => node.nodeValue?.trim() ?? ''),
       ]),
     );
   return texts.filter(

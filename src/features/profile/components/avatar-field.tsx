@@ -70,7 +70,8 @@ export function AvatarField({
         {uploadProgress === undefined ? (
           <View style={styles.actions}>
             <Button
-              label={t(hasImage ? 'profile.changePhoto' : 'profile.addPhoto')}
+              label={t(hasImage ? 'profile.change' : 'profile.addPhoto')}
+              accessibilityLabel={hasImage ? t('profile.changePhoto') : undefined}
               icon={Camera}
               variant="secondary"
               size="small"

@@ -2,7 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import Share from 'lucide-react-native/icons/share';
 import type { ReactElement } from 'react';
 
-import { useAccountScope, type AccountScope } from '@/shared/account';
+import { useAccountScope, useIsOffline, type AccountScope } from '@/shared/account';
 import { describeError, toApiFailure } from '@/shared/api';
 import { Row } from '@/shared/components';
 import { useLocalization } from '@/shared/i18n';
@@ -21,6 +21,7 @@ async function exportSessions({ adapters, api, outbox }: AccountScope): Promise<
 export function ExportRow(): ReactElement {
   const { t } = useLocalization();
   const scope = useAccountScope();
+  const isOffline = useIsOffline();
   const {
     data: missingCount,
     error,
@@ -31,8 +32,8 @@ export function ExportRow(): ReactElement {
   function describeProblem(): string | undefined {
     if (missingCount) return t('profile.exportIncomplete', { count: missingCount });
     if (!error) return undefined;
-    const isOffline = toApiFailure(error).kind === 'unreachable';
-    return isOffline ? t('profile.exportOffline') : describeError(error, t);
+    if (toApiFailure(error).kind !== 'unreachable') return describeError(error, t);
+    return isOffline ? t('profile.exportOffline') : undefined;
   }
 
   return (

@@ -5,7 +5,8 @@ import Trophy from 'lucide-react-native/icons/trophy';
 import { useMemo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { useDailyTotals, useHasTotals, useTotalsRefresh } from '@/features/history';
+import { useHasTotals, useTotalsRefresh } from '@/features/history';
+import { useLiveTotals } from '@/features/timer';
 import { useToday } from '@/shared/account';
 import { describeError } from '@/shared/api';
 import { Banner, SectionHeader, Skeleton, StatTile, Text, TileGrid } from '@/shared/components';
@@ -52,8 +53,8 @@ export function LifetimeSection(): ReactElement {
 }
 
 function LifetimeTiles(): ReactElement {
-  const { t, formatDuration } = useLocalization();
-  const totals = useDailyTotals();
+  const { t, formatDuration, formatNumber } = useLocalization();
+  const totals = useLiveTotals();
   const figures = useMemo(() => computeLifetimeFigures(totals), [totals]);
 
   return (
@@ -80,7 +81,7 @@ function LifetimeTiles(): ReactElement {
         icon={CalendarDays}
         tone="longBreak"
         label={t('profile.activeDays')}
-        value={t('units.days', { count: figures.activeDayCount })}
+        value={formatNumber(figures.activeDayCount)}
       />
     </TileGrid>
   );

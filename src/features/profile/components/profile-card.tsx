@@ -3,9 +3,9 @@ import { StyleSheet, View } from 'react-native';
 
 import { useLiveTotals } from '@/features/timer';
 import { useToday } from '@/shared/account';
-import { Avatar, Card, Pill, ProgressBar, Separator, Text } from '@/shared/components';
+import { Avatar, Card, Glow, Pill, ProgressBar, Separator, Text } from '@/shared/components';
 import { useLocalization } from '@/shared/i18n';
-import { spacing } from '@/shared/theme';
+import { spacing, useTheme } from '@/shared/theme';
 
 import { useProfile } from '../hooks';
 
@@ -14,6 +14,7 @@ const AVATAR_SIZE = 76;
 /** Who is signed in, and today's progress toward their goal. */
 export function ProfileCard(): ReactElement {
   const { t, formatMinutes } = useLocalization();
+  const { colors } = useTheme();
   const profile = useProfile();
   const { localDate } = useToday();
   const todaySec = useLiveTotals()[localDate] ?? 0;
@@ -22,6 +23,7 @@ export function ProfileCard(): ReactElement {
 
   return (
     <Card style={styles.card}>
+      <Glow color={colors.work} centerX={0.1} centerY={0.1} intensity={0.16} />
       <View style={styles.identity}>
         <Avatar user={profile} size={AVATAR_SIZE} />
         <View style={styles.names}>
@@ -34,8 +36,10 @@ export function ProfileCard(): ReactElement {
       </View>
       <Separator />
       <View style={styles.goal}>
-        <View style={styles.goalValue}>
-          <Text color="textSecondary">{t('profile.dailyGoal')}</Text>
+        <View>
+          <Text variant="caption" color="textSecondary">
+            {t('profile.dailyGoal')}
+          </Text>
           <Text variant="headline">{formatMinutes(goalSec)}</Text>
         </View>
         <Pill
@@ -49,7 +53,7 @@ export function ProfileCard(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  card: { gap: spacing.md },
+  card: { gap: spacing.md, overflow: 'hidden' },
   identity: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
   names: { flex: 1, gap: 2 },
   goal: {
@@ -59,5 +63,4 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     gap: spacing.sm,
   },
-  goalValue: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', gap: spacing.sm },
 });
