@@ -1,7 +1,8 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import type { LocalDate } from '@/shared/time';
 
+import { pressAndSettle } from './press-and-settle';
 import {
   advanceTime,
   createSignedInDevice,
@@ -24,11 +25,6 @@ export function createFocusDevice(
   return device;
 }
 
-export async function press(role: 'button' | 'tab', name: string | RegExp): Promise<void> {
-  fireEvent.press(screen.getByRole(role, { name }));
-  await advanceTime(0);
-}
-
 export function expectLabel(label: string | RegExp): void {
   expect(screen.getByLabelText(label)).toBeOnTheScreen();
 }
@@ -37,7 +33,7 @@ export function expectLabel(label: string | RegExp): void {
 export async function logPendingBlock(device: SignedInDevice): Promise<void> {
   const app = await renderApp(device);
   device.adapters.http.setMode('offline');
-  await press('button', 'Start');
+  await pressAndSettle('Start');
   skipTime(25 * 60_000);
   await advanceTime(1000);
   app.kill();

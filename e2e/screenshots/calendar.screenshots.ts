@@ -50,7 +50,10 @@ defineScene('calendar offline', async ({ server, openApp, advanceClock, capture,
   await page.getByRole('tab', { name: t('common.tabCalendar') }).click();
 
   const pendingPill = page.getByText(t('common.pending'), { exact: true });
-  await pendingPill.evaluate((element) => element.scrollIntoView());
+  // The row stays in view when the capture changes the screen size.
+  await pendingPill.evaluate((element) =>
+    new ResizeObserver(() => element.scrollIntoView()).observe(document.body),
+  );
   await capture(page, 'calendar-pending');
 
   await page.getByRole('button', { name: t('calendar.deleteSession', { time: '07:30' }) }).click();

@@ -6,17 +6,16 @@ import {
   createFocusDevice,
   expectLabel,
   logPendingBlock,
-  press,
 } from '../../../dev/testing/history-helpers';
+import { pressAndSettle } from '../../../dev/testing/press-and-settle';
 import { advanceTime, renderApp, skipTime } from '../../../dev/testing/render-app';
 
 const DAY_MS = 86_400_000;
 const THREE_DAYS = { '2027-01-11': 120, '2027-01-12': 25, '2027-01-13': 50 };
 
 async function deleteSession(time: string) {
-  await press('button', `Delete the ${time} session`);
-  await press('button', 'Delete');
-  await advanceTime(1000);
+  await pressAndSettle(`Delete the ${time} session`);
+  await pressAndSettle('Delete');
 }
 
 describe('streaks', () => {
@@ -30,11 +29,11 @@ describe('streaks', () => {
 
   test('the unfinished block counts for the streak, but is not listed', async () => {
     await renderApp(createFocusDevice({ '2027-01-12': 25 }));
-    await press('button', 'Start');
+    await pressAndSettle('Start');
     skipTime(60_000);
     await advanceTime(1000);
 
-    await press('tab', 'Calendar');
+    await pressAndSettle('Calendar', 'tab');
 
     expectLabel('Current streak: 2 days');
     expect(screen.getByText('No sessions yet today')).toBeOnTheScreen();
@@ -69,7 +68,7 @@ describe('month', () => {
     await renderApp(createFocusDevice({ '2026-12-20': 25 }), '/calendar');
     expect(screen.getByLabelText('Next month')).toBeDisabled();
 
-    await press('button', 'Previous month');
+    await pressAndSettle('Previous month');
 
     expect(screen.getByLabelText('Sunday, Dec 20: 25 min')).toBeSelected();
     expect(screen.getByLabelText('Previous month')).toBeDisabled();
@@ -85,7 +84,7 @@ describe('month', () => {
 
   test('a selected past day stays at midnight', async () => {
     await renderApp(createFocusDevice(THREE_DAYS, '2027-01-31T23:59:55+03:00'), '/calendar');
-    await press('button', /Jan 12/);
+    await pressAndSettle(/Jan 12/);
 
     await advanceTime(6000);
 
@@ -107,7 +106,7 @@ describe('sessions', () => {
     ]);
     await renderApp(device, '/calendar');
 
-    await press('button', /Jan 12/);
+    await pressAndSettle(/Jan 12/);
 
     expectLabel('09:05, Thesis, 50 min');
   });
@@ -115,7 +114,7 @@ describe('sessions', () => {
   test('a refresh adds a session to the selected day', async () => {
     const device = createFocusDevice(THREE_DAYS);
     await renderApp(device, '/calendar');
-    await press('button', /Jan 12/);
+    await pressAndSettle(/Jan 12/);
 
     device.api.addSessions(device.user, [{ startedAt: '2027-01-12T20:00:00+03:00' }]);
     await advanceTime(REFRESH_INTERVAL_MS);
@@ -141,7 +140,7 @@ describe('sessions', () => {
     await renderApp(device, '/calendar');
     device.adapters.http.setMode('offline');
 
-    await press('button', /Jan 11/);
+    await pressAndSettle(/Jan 11/);
 
     expectLabel('Total: 2h 00m');
     expect(screen.getByText('This day’s detail needs a connection.')).toBeOnTheScreen();
@@ -151,10 +150,10 @@ describe('sessions', () => {
     const device = createFocusDevice(THREE_DAYS);
     await renderApp(device, '/calendar');
     device.adapters.http.injectFault('GET /sessions', { status: 503 });
-    await press('button', /Jan 12/);
+    await pressAndSettle(/Jan 12/);
     expect(screen.getByText('Couldn’t load this day’s sessions.')).toBeOnTheScreen();
 
-    await press('button', 'Retry');
+    await pressAndSettle('Retry');
 
     expectLabel('06:00, Pomodoro, 25 min');
   });
@@ -164,10 +163,9 @@ describe('deletion', () => {
   test('Cancel keeps the session', async () => {
     const device = createFocusDevice(THREE_DAYS);
     await renderApp(device, '/calendar');
-    await press('button', 'Delete the 06:00 session');
+    await pressAndSettle('Delete the 06:00 session');
 
-    await press('button', 'Cancel');
-    await advanceTime(1000);
+    await pressAndSettle('Cancel');
 
     expect(device.api.listSessions(device.user)).toHaveLength(3);
     expectLabel('06:00, Pomodoro, 50 min');
@@ -175,7 +173,7 @@ describe('deletion', () => {
 
   test('deleting a session updates the streak and keeps its day selected', async () => {
     await renderApp(createFocusDevice(THREE_DAYS), '/calendar');
-    await press('button', /Jan 12/);
+    await pressAndSettle(/Jan 12/);
 
     await deleteSession('06:00');
 

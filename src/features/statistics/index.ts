@@ -1,5 +1,4 @@
 export { DayDetailNotice } from './components/day-detail-notice';
-export { NoHistoryState } from './components/no-history-state';
 export { StatisticsScreen } from './components/statistics-screen';
 export { TodayButton } from './components/today-button';
 export { TotalsBoundary } from './components/totals-boundary';

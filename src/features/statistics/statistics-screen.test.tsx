@@ -10,8 +10,8 @@ import {
   createFocusDevice,
   expectLabel,
   logPendingBlock,
-  press,
 } from '../../../dev/testing/history-helpers';
+import { pressAndSettle } from '../../../dev/testing/press-and-settle';
 import {
   advanceTime,
   createSignedInDevice,
@@ -23,7 +23,7 @@ const DAY_MS = 86_400_000;
 
 async function expectPeriodTotals(totalsByTab: Record<string, string>) {
   for (const [tabName, total] of Object.entries(totalsByTab)) {
-    await press('tab', tabName);
+    await pressAndSettle(tabName, 'tab');
     expectLabel(`Total focus: ${total}`);
   }
 }
@@ -48,7 +48,7 @@ describe('figures', () => {
   test('Day shows the hours of its sessions', async () => {
     await renderApp(createFocusDevice({ '2027-01-13': 90 }), '/stats');
 
-    await press('tab', 'Day');
+    await pressAndSettle('Day', 'tab');
 
     expectLabel('06:00 – 07:00: 60 min');
     expectLabel('07:00 – 08:00: 30 min');
@@ -60,7 +60,7 @@ describe('figures', () => {
     const minutesByDate = { '2026-06-01': 175, '2027-01-11': 105, '2027-01-12': 105 };
     const device = createFocusDevice(minutesByDate);
     await renderApp(device, '/stats');
-    await press('tab', 'Year');
+    await pressAndSettle('Year', 'tab');
     expectLabel('January: 3.5 h');
     expect(screen.getByText('+20%')).toBeOnTheScreen();
 
@@ -85,9 +85,9 @@ describe('figures', () => {
 
       const app = await renderApp(device);
       expectLabel(`Today: ${Math.floor(focusSec / 60)} of 120 minutes`);
-      await press('tab', 'Stats');
+      await pressAndSettle('Stats', 'tab');
       await expectPeriodTotals({ Day: formatDuration(focusSec) });
-      await press('tab', 'Calendar');
+      await pressAndSettle('Calendar', 'tab');
       const cellLabel = `${formatDate(today, 'weekdayAndDate')}: ${formatDuration(focusSec)},`;
       expectLabel(new RegExp(`^${cellLabel}`));
       app.kill();
@@ -103,7 +103,7 @@ describe('chart', () => {
   test('a tap shows the value of a bar', async () => {
     await renderApp(createFocusDevice(minutesByDate), '/stats');
 
-    await press('button', 'Tuesday, Jan 12: 25 min');
+    await pressAndSettle('Tuesday, Jan 12: 25 min');
 
     expect(screen.getByText('Tue · 25 min', { includeHiddenElements: true })).toBeOnTheScreen();
   });
@@ -111,7 +111,7 @@ describe('chart', () => {
   test('a refresh shows new time and keeps the selected bar', async () => {
     const device = createFocusDevice(minutesByDate);
     await renderApp(device, '/stats');
-    await press('button', 'Tuesday, Jan 12: 25 min');
+    await pressAndSettle('Tuesday, Jan 12: 25 min');
 
     device.api.addSessions(device.user, [
       { startedAt: '2027-01-13T06:00:00+03:00', focusSec: 9000 },
@@ -128,7 +128,7 @@ describe('navigation', () => {
     await renderApp(createFocusDevice({ '2027-01-05': 70 }), '/stats');
     expect(screen.getByLabelText('Next period')).toBeDisabled();
 
-    await press('button', 'Previous period');
+    await pressAndSettle('Previous period');
 
     expectLabel('Average per day: 10 min');
     expect(screen.getByLabelText('Previous period')).toBeDisabled();
@@ -137,9 +137,9 @@ describe('navigation', () => {
 
   test('Today returns to the current period', async () => {
     await renderApp(createFocusDevice({ '2027-01-05': 70 }), '/stats');
-    await press('button', 'Previous period');
+    await pressAndSettle('Previous period');
 
-    await press('button', 'Today');
+    await pressAndSettle('Today');
 
     expect(screen.getByText('Jan 11 – 17')).toBeOnTheScreen();
   });
@@ -147,7 +147,7 @@ describe('navigation', () => {
   test('a past period refreshes the total that it is compared with', async () => {
     const device = createFocusDevice({ '2027-01-05': 50 });
     await renderApp(device, '/stats');
-    await press('button', 'Previous period');
+    await pressAndSettle('Previous period');
 
     device.api.addSessions(device.user, [{ startedAt: '2026-12-29T09:00:00+03:00' }]);
     await advanceTime(REFRESH_INTERVAL_MS);
@@ -166,7 +166,7 @@ describe('navigation', () => {
 
   test('a past week stays at midnight', async () => {
     await renderApp(createFocusDevice({ '2027-01-05': 60 }, '2027-01-17T23:59:55+03:00'), '/stats');
-    await press('button', 'Previous period');
+    await pressAndSettle('Previous period');
 
     await advanceTime(6000);
 
@@ -202,7 +202,7 @@ describe('offline after a restart, with a pending block', () => {
     await logPendingBlock(device);
     await renderApp(device, '/stats');
 
-    await press('tab', 'Day');
+    await pressAndSettle('Day', 'tab');
 
     expectLabel('06:00 – 07:00: 60 min');
     expectLabel('10:00 – 11:00: 25 min');
@@ -212,9 +212,9 @@ describe('offline after a restart, with a pending block', () => {
     const device = createFocusDevice(minutesByDate);
     await logPendingBlock(device);
     await renderApp(device, '/stats');
-    await press('tab', 'Day');
+    await pressAndSettle('Day', 'tab');
 
-    await press('button', 'Previous period');
+    await pressAndSettle('Previous period');
 
     expectLabel('Total focus: 1h 00m');
     expect(screen.getByText('This day’s detail needs a connection.')).toBeOnTheScreen();
@@ -228,7 +228,7 @@ describe('states', () => {
     device.adapters.http.setLatencyMs(10_000);
 
     for (const tabName of ['Day', 'Month', 'Year', '5 Years', 'Week']) {
-      await press('tab', tabName);
+      await pressAndSettle(tabName, 'tab');
       expect(screen.getByRole('button', { name: /: (60 min|1\.0 h)$/ })).toBeSelected();
     }
   });
@@ -237,7 +237,7 @@ describe('states', () => {
     const app = await renderApp(createFocusDevice({}), '/stats');
     expect(screen.getByText('No focus time logged yet')).toBeOnTheScreen();
 
-    await press('button', 'Start focusing');
+    await pressAndSettle('Start focusing');
 
     expect(app.getPathname()).toBe('/');
   });
@@ -249,7 +249,7 @@ describe('states', () => {
     expect(await screen.findByText('Couldn’t load your history.')).toBeOnTheScreen();
     device.adapters.http.clearFaults();
 
-    await press('button', 'Retry');
+    await pressAndSettle('Retry');
 
     expectLabel('Total focus: 1h 00m');
   });

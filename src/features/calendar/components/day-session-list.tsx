@@ -6,7 +6,6 @@ import { useDailyTotals } from '@/features/history';
 import {
   DayDetailNotice,
   formatDayTitle,
-  NoHistoryState,
   useDayDetail,
   useEarliestDate,
 } from '@/features/statistics';
@@ -18,6 +17,7 @@ import type { LocalDate } from '@/shared/time';
 
 import { SessionsSkeleton } from './calendar-skeleton';
 import { DeleteSessionSheet } from './delete-session-sheet';
+import { NoHistoryCard } from './no-history-card';
 import { SessionRow } from './session-row';
 
 export function DaySessionList({ localDate }: { localDate: LocalDate }): ReactElement {
@@ -77,7 +77,7 @@ export function DaySessionList({ localDate }: { localDate: LocalDate }): ReactEl
           <DayDetailNotice detail={detail} />
         </>
       ) : (
-        <NoHistoryState illustration="calendar" text={t('calendar.emptyText')} />
+        <NoHistoryCard />
       )}
       {deletion && (
         <DeleteSessionSheet

@@ -2,10 +2,11 @@ import ListChecks from 'lucide-react-native/icons/list-checks';
 import Target from 'lucide-react-native/icons/target';
 import Trophy from 'lucide-react-native/icons/trophy';
 import { useMemo, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { StatTile, TileGrid } from '@/shared/components';
 import { useLocalization } from '@/shared/i18n';
+import { spacing } from '@/shared/theme';
 
 import { createHourBuckets, findBestIndex } from '../buckets';
 import { useDayDetail, useGoalSec, usePeriodSummary, type RangeNavigation } from '../hooks';
@@ -26,8 +27,10 @@ export function DayReport({ navigation }: { navigation: RangeNavigation }): Reac
   const { sessions, status } = detail;
   const buckets = useMemo(() => createHourBuckets(range.start, sessions), [range, sessions]);
 
+  const hasFailed = status === 'offline' || status === 'failed';
+  const hasChart = status === 'ready' || sessions.length > 0;
   // While a refresh is in flight, the figures of the known sessions stay.
-  const hasFigures = status === 'ready' || (status === 'loading' && sessions.length > 0);
+  const hasFigures = hasChart && !hasFailed;
   const bestHour = hasFigures ? findBestIndex(buckets) : null;
   const goalPercent = formatNumber(Math.floor((summary.totalSec * 100) / goalSec));
   const emptyText = t(isCurrent ? 'statistics.emptyTitle' : 'statistics.emptyPast');
@@ -35,16 +38,19 @@ export function DayReport({ navigation }: { navigation: RangeNavigation }): Reac
   return (
     <>
       <SummaryCard navigation={navigation} summary={summary}>
-        {status === 'loading' && !hasFigures ? (
+        {hasChart && (
+          <BarChart key={range.start} period="day" buckets={buckets} emptyText={emptyText} />
+        )}
+        {!hasChart && status === 'loading' && (
           <View accessible role="progressbar" aria-label={t('common.loading')}>
             <ChartSkeleton />
           </View>
-        ) : (
-          (hasFigures || sessions.length > 0) && (
-            <BarChart key={range.start} period="day" buckets={buckets} emptyText={emptyText} />
-          )
         )}
-        <DayDetailNotice detail={detail} />
+        {hasFailed && (
+          <View style={hasChart && styles.noticeUnderChart}>
+            <DayDetailNotice detail={detail} />
+          </View>
+        )}
       </SummaryCard>
       <TileGrid>
         <AverageTile summary={summary} />
@@ -70,3 +76,5 @@ export function DayReport({ navigation }: { navigation: RangeNavigation }): Reac
     </>
   );
 }
+
+const styles = StyleSheet.create({ noticeUnderChart: { marginTop: spacing.md } });

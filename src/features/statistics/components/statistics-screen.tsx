@@ -1,14 +1,15 @@
+import { router } from 'expo-router';
+import Timer from 'lucide-react-native/icons/timer';
 import type { ReactElement } from 'react';
 
 import { useHistory } from '@/features/history';
 import { SyncBanner } from '@/features/sync';
-import { Screen, SegmentedControl } from '@/shared/components';
+import { EmptyState, Screen, SegmentedControl } from '@/shared/components';
 import { useLocalization } from '@/shared/i18n';
 
 import { useEarliestDate, useRangeNavigation } from '../hooks';
 import { PERIODS, shiftRange } from '../period';
 import { DayReport } from './day-report';
-import { NoHistoryState } from './no-history-state';
 import { RangeReport } from './range-report';
 import { ReportSkeleton } from './report-skeleton';
 import { TodayButton } from './today-button';
@@ -39,7 +40,16 @@ export function StatisticsScreen(): ReactElement {
         {hasHistory ? (
           <Report navigation={navigation} />
         ) : (
-          <NoHistoryState illustration="statistics" text={t('statistics.emptyText')} />
+          <EmptyState
+            illustration="statistics"
+            title={t('statistics.emptyTitle')}
+            text={t('statistics.emptyText')}
+            action={{
+              label: t('statistics.startFocusing'),
+              icon: Timer,
+              onPress: () => router.navigate('/'),
+            }}
+          />
         )}
       </TotalsBoundary>
     </Screen>
