@@ -29,7 +29,10 @@ export function DiscardChangesGuard({ hasChanges }: DiscardChangesGuardProps): R
 
   // Runs after the sheet is gone, because iOS cannot pop a screen that presents a modal.
   function leaveIfConfirmed(): void {
-    if (blockedAction && isConfirmed) navigation.dispatch(blockedAction);
+    if (!blockedAction || !isConfirmed) return;
+    setBlockedAction(null);
+    setIsConfirmed(false);
+    navigation.dispatch(blockedAction);
   }
 
   return (
