@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
-import { press } from '../../../dev/testing/history-helpers';
+import { pressAndSettle } from '../../../dev/testing/press-and-settle';
 import {
   advanceTime,
   createSignedInDevice,
@@ -21,23 +21,23 @@ describe('the permission prompt', () => {
     const device = createSignedInDevice();
     const { notifications } = device.adapters;
     await renderApp(device);
-    await press('button', 'Start');
+    await pressAndSettle('Start');
     expect(notifications.state.promptCount).toBe(0);
 
-    await press('button', 'Turn on alerts');
+    await pressAndSettle('Turn on alerts');
     expect(notifications.getScheduled().map(({ kind }) => kind)).toEqual(['workEnd', 'breakEnd']);
   });
 
   test('stays away after "Not now", across a restart', async () => {
     const device = createSignedInDevice();
     const app = await renderApp(device);
-    await press('button', 'Start');
-    await press('button', 'Not now');
-    await press('button', 'Stop');
+    await pressAndSettle('Start');
+    await pressAndSettle('Not now');
+    await pressAndSettle('Stop');
     app.kill();
 
     await renderApp(device);
-    await press('button', 'Start');
+    await pressAndSettle('Start');
     expect(screen.queryByText(PROMPT_TITLE)).toBeNull();
   });
 
@@ -45,7 +45,7 @@ describe('the permission prompt', () => {
     const device = createSignedInDevice();
     device.adapters.notifications.setPermission(permission);
     await renderApp(device);
-    await press('button', 'Start');
+    await pressAndSettle('Start');
     expect(screen.queryByText(PROMPT_TITLE)).toBeNull();
   });
 
@@ -53,8 +53,8 @@ describe('the permission prompt', () => {
     const device = createSignedInDevice();
     device.adapters.notifications.setPromptAnswer('denied');
     await renderApp(device);
-    await press('button', 'Start');
-    await press('button', 'Turn on alerts');
+    await pressAndSettle('Start');
+    await pressAndSettle('Turn on alerts');
     skipTime(25 * 60_000);
     await advanceTime(1000);
     expect(device.api.listSessions(device.user)).toMatchObject([{ focusSec: 1500 }]);
@@ -78,7 +78,7 @@ describe('a tapped alert', () => {
     const device = createSignedInDevice();
     device.adapters.notifications.setPermission('granted');
     const app = await renderApp(device);
-    await press('button', 'Start');
+    await pressAndSettle('Start');
     app.kill();
     skipTime(40 * 60_000);
 

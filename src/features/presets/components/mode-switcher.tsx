@@ -1,7 +1,8 @@
 import { router } from 'expo-router';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import Square from 'lucide-react-native/icons/square';
+import CircleStop from 'lucide-react-native/icons/circle-stop';
 import { useRef, useState, type ReactElement } from 'react';
+import { View } from 'react-native';
 
 import { useTimer, useTimerState, type Plan } from '@/features/timer';
 import { ConfirmSheet, Logo, PressableScale, Sheet, Text } from '@/shared/components';
@@ -51,11 +52,15 @@ export function ModeSwitcher(): ReactElement {
         style={styles.pill}
         onPress={() => setOpenSheet('modes')}
       >
-        <Logo size={26} />
+        <View>
+          <Logo size={26} />
+        </View>
         <Text variant="bodyStrong" numberOfLines={1} style={styles.name}>
           {currentName}
         </Text>
-        <ChevronDown size={18} color={colors.text} />
+        <View>
+          <ChevronDown size={18} color={colors.text} />
+        </View>
       </PressableScale>
       <Sheet
         isOpen={openSheet === 'modes'}
@@ -77,7 +82,7 @@ export function ModeSwitcher(): ReactElement {
         title={t('presets.switchTitle', { name: getPlanName(chosenPlan, t) })}
         message={t('presets.switchMessage')}
         confirmLabel={t('presets.switchConfirm')}
-        icon={Square}
+        icon={CircleStop}
         onConfirm={() => {
           timer.dispatch({ type: 'stop' });
           selectPlan(chosenPlan);

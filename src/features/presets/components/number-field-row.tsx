@@ -6,7 +6,7 @@ import Target from 'lucide-react-native/icons/target';
 import Timer from 'lucide-react-native/icons/timer';
 import type { ReactElement } from 'react';
 import { useController, type Control } from 'react-hook-form';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { PresetFields } from '@/shared/api';
 import { Row, Stepper } from '@/shared/components';
@@ -14,6 +14,9 @@ import { useLocalization, type MessageKey } from '@/shared/i18n';
 import type { Tone } from '@/shared/theme';
 
 import { FIELD_RANGES, type NumberFieldName } from '../preset-fields';
+
+/** In a narrower window, the icon would push the stepper to a second line. */
+const MIN_WIDTH_FOR_ICON = 360;
 
 interface FieldOptions {
   icon: LucideIcon;
@@ -37,6 +40,7 @@ interface NumberFieldRowProps {
 
 export function NumberFieldRow({ name, control }: NumberFieldRowProps): ReactElement {
   const { t } = useLocalization();
+  const { width } = useWindowDimensions();
   const { field, fieldState } = useController({ name, control });
   const { icon, tone, step, unitKey } = FIELD_OPTIONS[name];
   const label = t(`presets.${name}`);
@@ -44,7 +48,7 @@ export function NumberFieldRow({ name, control }: NumberFieldRowProps): ReactEle
   return (
     <Row
       title={label}
-      icon={icon}
+      icon={width >= MIN_WIDTH_FOR_ICON ? icon : undefined}
       tone={tone}
       error={fieldState.invalid ? t('presets.rangeError', FIELD_RANGES[name]) : undefined}
       trailing={

@@ -11,7 +11,7 @@ import { spacing } from '@/shared/theme';
 
 import { describePlan, listRunPhases } from '../describe-plan';
 import type { ListedPreset } from '../preset-list';
-import { openPresetForm, useMoveActions } from './preset-actions';
+import { openPresetForm, useMoveActions } from '../preset-actions';
 import { RunTimeline } from './run-timeline';
 
 export const DRAG_DELAY_MS = 300;

@@ -7,7 +7,7 @@ import { ConfirmSheet, Row, RowGroup, Sheet } from '@/shared/components';
 import { useLocalization } from '@/shared/i18n';
 
 import { usePresetService } from '../hooks';
-import { openPresetForm, useMoveActions } from './preset-actions';
+import { openPresetForm, useMoveActions } from '../preset-actions';
 
 type Step = 'options' | 'closing' | 'openingForm' | 'openingConfirmation' | 'confirmation';
 
@@ -44,6 +44,7 @@ export function PresetOptionsSheet({ preset, onClosed }: PresetOptionsSheetProps
               key={name}
               title={label}
               icon={icon}
+              hasChevron={false}
               onPress={() => {
                 movePreset();
                 setStep('closing');

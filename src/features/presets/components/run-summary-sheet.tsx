@@ -50,7 +50,7 @@ export function RunSummarySheet(): ReactElement | null {
           icon={Target}
           tone="streak"
           value={formatNumber(run.completedBlockCount)}
-          label={t('presets.rounds')}
+          label={t('presets.summaryRounds', { count: run.completedBlockCount })}
         />
       </TileGrid>
       <Button label={t('common.done')} onPress={dismissSummary} />

@@ -12,7 +12,7 @@ export const presets = defineMessages({
     moved: '%{name} is now %{position} of %{total}',
     deleteTitle: 'Delete %{name}?',
     deleteMessage:
-      'It leaves all your devices. The time you focused with it stays in your history.',
+      'It’s removed from all your devices. The time you focused with it stays in your history.',
     newTitle: 'New custom session',
     editTitle: 'Edit custom session',
     name: 'Name',
@@ -41,6 +41,7 @@ export const presets = defineMessages({
     switchConfirm: 'Stop and switch',
     summaryTitle: 'Session complete',
     summaryFocus: 'Focus time',
+    summaryRounds: { one: 'Round', other: 'Rounds' },
   },
   tr: {
     title: 'Özel seanslar',
@@ -52,7 +53,7 @@ export const presets = defineMessages({
     moveDown: 'Aşağı taşı',
     moved: '%{name}, %{total} seans içinde %{position}. sırada',
     deleteTitle: '%{name} silinsin mi?',
-    deleteMessage: 'Tüm cihazlarından kalkar. Bu seansla odaklandığın süre geçmişinde kalır.',
+    deleteMessage: 'Tüm cihazlarından silinir. Bu seansla odaklandığın süre geçmişinde kalır.',
     newTitle: 'Yeni özel seans',
     editTitle: 'Özel seansı düzenle',
     name: 'Ad',
@@ -68,7 +69,7 @@ export const presets = defineMessages({
     blockUnit: { one: 'blok', other: 'blok' },
     focusTotal: '%{duration} odak',
     runTotal: 'Toplam %{duration}',
-    previewUnavailable: 'Tüm değerler geçerli olunca önizleme burada görünür.',
+    previewUnavailable: 'Önizleme için değerleri düzelt.',
     workSummary: '%{minutes} dk odak',
     breakSummary: '%{minutes} dk mola',
     roundCount: { one: '%{count} tur', other: '%{count} tur' },
@@ -81,5 +82,6 @@ export const presets = defineMessages({
     switchConfirm: 'Bitir ve geç',
     summaryTitle: 'Seans tamamlandı',
     summaryFocus: 'Odak süresi',
+    summaryRounds: { one: 'Tur', other: 'Tur' },
   },
 });

@@ -6,7 +6,7 @@ import { AccessibilityInfo } from 'react-native';
 
 import { useLocalization } from '@/shared/i18n';
 
-import { usePresets, usePresetService } from '../hooks';
+import { usePresets, usePresetService } from './hooks';
 
 export interface MoveAction {
   name: 'moveUp' | 'moveDown';
