@@ -1,4 +1,5 @@
 // Command dev runs the API and the worker in one process, with fakes, sample data and the /dev routes.
+// Besides the server's settings it reads SEED=false, which skips the sample data, and CLOCK_START, an RFC 3339 time.
 package main
 
 import (
@@ -11,6 +12,7 @@ import (
 	"os/signal"
 	"path/filepath"
 	"syscall"
+	"time"
 
 	"github.com/caarlos0/env/v11"
 	"golang.org/x/sync/errgroup"
@@ -43,7 +45,10 @@ func run(ctx context.Context) (err error) {
 	if err != nil {
 		return err
 	}
-	clock := &fake.Clock{}
+	clock, err := newClock(os.Getenv("CLOCK_START"))
+	if err != nil {
+		return err
+	}
 	logger := slog.New(slog.NewTextHandler(os.Stderr, &slog.HandlerOptions{Level: settings.LogLevel}))
 	replica, err := app.New(ctx, settings, clock.Now, logger)
 	if err != nil {
@@ -74,6 +79,20 @@ func run(ctx context.Context) (err error) {
 		})
 	}
 	return group.Wait()
+}
+
+// newClock returns a clock that runs on from startTime, or shows the real time when startTime is empty.
+func newClock(startTime string) (*fake.Clock, error) {
+	clock := &fake.Clock{}
+	if startTime == "" {
+		return clock, nil
+	}
+	instant, err := time.Parse(time.RFC3339, startTime)
+	if err != nil {
+		return nil, fmt.Errorf("parse CLOCK_START: %w", err)
+	}
+	clock.Set(instant)
+	return clock, nil
 }
 
 func startStack(ctx context.Context) (*stack.Stack, error) {

@@ -1,6 +1,7 @@
 package httpapi
 
 import (
+	"context"
 	"errors"
 	"math"
 	"net/http"
@@ -15,6 +16,9 @@ import (
 	"salkim/server/internal/apperror"
 	"salkim/server/internal/database"
 )
+
+// statusClientClosed, nginx's convention, keeps abandoned requests apart from outages in logs and metrics.
+const statusClientClosed = 499
 
 var (
 	errBodyTooLarge = apperror.New(api.ErrorCodeBodyTooLarge, "the request body must be at most %d KiB", maxJSONBytes>>10)
@@ -56,6 +60,10 @@ var statusByCode = map[api.ErrorCode]int{
 
 // writeError answers with the Error body. Only the text of an *apperror.Error reaches the client.
 func writeError(c *gin.Context, err error) {
+	if errors.Is(err, context.Canceled) && !c.Writer.Written() {
+		c.AbortWithStatus(statusClientClosed)
+		return
+	}
 	if !apperror.IsRefusal(err) {
 		_ = c.Error(err) // The observer logs it.
 	}
