@@ -70,6 +70,13 @@ test('a wrong code is named and cleared', async () => {
   expect(screen.getByLabelText('Code')).toHaveDisplayValue('');
 });
 
+test('after five wrong codes the screen asks for a new one', async () => {
+  const { api } = await requestCode();
+  const wrongCode = api.getLastCode(EMAIL) === '000000' ? '000001' : '000000';
+  for (let attemptCount = 0; attemptCount < 6; attemptCount += 1) await typeText('Code', wrongCode);
+  expect(screen.getByText('Too many wrong tries. Send a new code.')).toBeOnTheScreen();
+});
+
 test('a code that did not reach the server can be retried', async () => {
   const { api, adapters } = await requestCode();
   adapters.http.injectFault('POST /auth/verify', 'lostRequest');

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { useAdapters } from '@/shared/adapters';
-import { toApiFailure } from '@/shared/api';
+import { describeFailure, toApiFailure } from '@/shared/api';
 import { Button, Glow, Screen, Text, useToast } from '@/shared/components';
 import { useLocalization } from '@/shared/i18n';
 import { spacing, useTheme } from '@/shared/theme';
@@ -36,9 +36,11 @@ function CodeForm({ request }: { request: CodeRequest }): ReactElement {
     try {
       await auth.verifyCode(request.email, nextCode);
     } catch (verifyError) {
+      const failure = toApiFailure(verifyError);
+      const isLocked = failure.code === 'rate_limited';
       // A code that the server never judged stays, for Retry.
-      if (toApiFailure(verifyError).kind === 'refused') setCode('');
-      setError(describeSignInError(verifyError, t));
+      if (isLocked || failure.kind === 'refused') setCode('');
+      setError(isLocked ? t('auth.codeLocked') : describeFailure(failure, t));
       setIsVerifying(false);
     }
   }
