@@ -84,3 +84,20 @@ defineScene('add a friend', async ({ server, openApp, capture, t }) => {
   await expect(page.getByText(t('errors.request_already_sent'))).toBeVisible();
   await capture(page, 'add-friend-duplicate');
 });
+
+defineScene('200 friends', async ({ server, openApp, capture, t }) => {
+  const { page } = await openApp({ user: await server.signIn('kerem@example.com') });
+  await expect(page.getByRole('button', { name: /^Çağla Acar, / })).toBeVisible();
+  await capture(page, 'friends-now-large');
+
+  await page.getByRole('tab', { name: t('common.tabFriends') }).click();
+  await expect(page.getByText(t('friends.friendCount', { count: 200 }))).toBeVisible();
+  await capture(page, 'friends-large');
+
+  await page
+    .getByRole('button', { name: t('friends.optionsLabel', { name: 'Çağla Acar' }) })
+    .click();
+  await page.getByRole('button', { name: t('friends.block'), exact: true }).click();
+  await expect(page.getByText(t('friends.blockMessage'))).toBeVisible();
+  await capture(page, 'friends-block');
+});

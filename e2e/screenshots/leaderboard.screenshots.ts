@@ -9,7 +9,7 @@ async function openLeaderboard(
   await page.getByRole('tab', { name: t('leaderboard.title') }).click();
   await page.getByRole('tab', { name: t(`leaderboard.${period}`) }).click();
   const ownName = t('leaderboard.ownName', { name: user.displayName });
-  await expect(page.getByText(ownName).last()).toBeVisible();
+  await expect(page.getByLabel(ownName).last()).toBeVisible();
   return page;
 }
 

@@ -75,14 +75,14 @@ function applyCommand(current: Relation | undefined, command: FriendCommand): Re
 }
 
 /** The server's `lists`, with `pendingCommands` applied on top. */
-export function listRelations(lists: FriendLists, pendingCommands: Command[]): Relation[] {
+export function listRelations(lists: FriendLists, pendingCommands: FriendCommand[]): Relation[] {
   const relationsByUserId = new Map<string, Relation>();
   for (const listName of LIST_NAMES) {
     for (const { id, ...entry } of lists[listName]) {
       relationsByUserId.set(entry.user.id, { ...entry, listName, friendshipId: id });
     }
   }
-  for (const command of pendingCommands.filter(isFriendCommand)) {
+  for (const command of pendingCommands) {
     const relation = applyCommand(relationsByUserId.get(command.user.id), command);
     if (relation) relationsByUserId.set(command.user.id, relation);
     else relationsByUserId.delete(command.user.id);

@@ -1,15 +1,17 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useMemo } from 'react';
+import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
 
 import { getLiveStatus, type LiveStatus } from '@/features/presence';
-import { useOutboxEntries } from '@/shared/account';
+import { useAccountScope } from '@/shared/account';
 import { createRequiredContext } from '@/shared/create-required-context';
 import { useLocalization } from '@/shared/i18n';
 import { getPendingCommands } from '@/shared/outbox';
 import { useScreenQuery } from '@/shared/query';
 import { useNowMs } from '@/shared/use-now-ms';
 
-import { listRelations, type Relation } from './friend-lists';
+import { isFriendCommand, listRelations, type Relation } from './friend-lists';
 import type { FriendService } from './friend-service';
 
 const NO_LISTS = { friends: [], incoming: [], outgoing: [], blocked: [] };
@@ -28,13 +30,17 @@ interface Relations {
 export function useRelations(): Relations {
   const { language } = useLocalization();
   const query = useScreenQuery(useFriendService().query.options);
-  const outboxEntries = useOutboxEntries();
+  // Selecting only friend commands avoids a sort for each session that the outbox uploads.
+  const commands = useStore(
+    useAccountScope().outbox.store,
+    useShallow(({ entries }) => getPendingCommands(entries).filter(isFriendCommand)),
+  );
   const relations = useMemo(() => {
     const collator = new Intl.Collator(language);
-    return listRelations(query.data ?? NO_LISTS, getPendingCommands(outboxEntries)).sort((a, b) =>
+    return listRelations(query.data ?? NO_LISTS, commands).sort((a, b) =>
       collator.compare(a.user.displayName, b.user.displayName),
     );
-  }, [query.data, outboxEntries, language]);
+  }, [query.data, commands, language]);
   return { relations, query };
 }
 

@@ -23,9 +23,16 @@ export function CardSegment({
 }: CardSegmentProps): ReactElement {
   const styles = useStyles();
   return (
-    <View style={[styles.segment, isFirst && styles.first, isLast && styles.last, style]}>
-      {hasSeparator && !isFirst && <Separator />}
+    <View
+      style={[
+        styles.segment,
+        isFirst && styles.first,
+        isLast ? styles.last : styles.seamless,
+        style,
+      ]}
+    >
       {children}
+      {hasSeparator && !isLast && <Separator />}
     </View>
   );
 }
@@ -38,6 +45,8 @@ const useStyles = createThemedStyles(({ colors, radius, spacing }) => ({
     borderColor: colors.cardBorder,
     backgroundColor: colors.card,
   },
+  // Covers the gap that rounding to pixels can leave between two absolutely positioned rows.
+  seamless: { boxShadow: `0 1px 0 ${colors.card}` },
   first: {
     paddingTop: spacing.xs,
     borderTopWidth: 1,

@@ -14,7 +14,7 @@ export const MAX_FONT_SCALE = 1.3;
 const AVATAR_SIZE = 44;
 /** On a 390-point screen, part of a sixth friend shows that the strip scrolls. */
 const ITEM_WIDTH = 65;
-const SKELETON_KEYS = [0, 1, 2, 3, 4];
+const FULL_ROW_COUNT = 5;
 
 export function getStripHeight(fontScale: number): number {
   const textHeight = typography.captionStrong.lineHeight + typography.micro.lineHeight;
@@ -55,7 +55,7 @@ export function FriendStrip({ friends }: { friends: LiveFriend[] }): ReactElemen
       keyExtractor={({ user }) => user.id}
       windowSize={3}
       showsHorizontalScrollIndicator={false}
-      contentContainerStyle={styles.strip}
+      contentContainerStyle={[styles.strip, friends.length >= FULL_ROW_COUNT && styles.spread]}
     />
   );
 }
@@ -63,9 +63,14 @@ export function FriendStrip({ friends }: { friends: LiveFriend[] }): ReactElemen
 export function FriendStripSkeleton(): ReactElement {
   const { t } = useLocalization();
   return (
-    <View accessible aria-busy aria-label={t('common.loading')} style={styles.strip}>
-      {SKELETON_KEYS.map((key) => (
-        <View key={key} style={[styles.item, styles.skeletonItem]}>
+    <View
+      accessible
+      aria-busy
+      aria-label={t('common.loading')}
+      style={[styles.strip, styles.spread]}
+    >
+      {Array.from({ length: FULL_ROW_COUNT }, (_, index) => (
+        <View key={index} style={[styles.item, styles.skeletonItem]}>
           <Skeleton width={AVATAR_SIZE} height={AVATAR_SIZE} borderRadius={radius.capsule} />
           <Skeleton width={40} height={10} />
           <Skeleton width={28} height={8} />
@@ -77,6 +82,7 @@ export function FriendStripSkeleton(): ReactElement {
 
 const styles = StyleSheet.create({
   strip: { flexDirection: 'row', paddingHorizontal: spacing.xs + 1 },
+  spread: { flexGrow: 1, justifyContent: 'space-between' },
   item: { alignItems: 'center', width: ITEM_WIDTH, paddingHorizontal: 2 },
   skeletonItem: { gap: spacing.sm },
   name: { maxWidth: '100%', marginTop: spacing.xs },

@@ -50,11 +50,11 @@ export function FriendsTab(): ReactElement {
   return (
     <>
       <ScreenList
-        data={query.data ? createListItems(relations, friends, t) : []}
+        data={query.data && relations.length > 0 ? createListItems(relations, friends, t) : []}
         renderItem={renderItem}
         keyExtractor={(item) => item.key}
         getItemType={(item) => (item.type === 'row' ? item.relation.listName : item.type)}
-        ListEmptyComponent={<UserListFallback query={query} />}
+        ListEmptyComponent={query.data ? <NoFriendsState /> : <UserListFallback query={query} />}
         onRefresh={query.refetch}
       />
       {selectedRelation && (

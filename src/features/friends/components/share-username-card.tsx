@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 
 import { useProfile } from '@/features/profile';
 import { useAdapters } from '@/shared/adapters';
-import { Avatar, Button, Row, RowGroup, SectionHeader, useToast } from '@/shared/components';
+import { Button, Row, RowGroup, SectionHeader, useToast } from '@/shared/components';
 import { useLocalization } from '@/shared/i18n';
 
 export function ShareUsernameCard(): ReactElement {
@@ -24,7 +24,6 @@ export function ShareUsernameCard(): ReactElement {
       <RowGroup>
         <Row
           title={`@${profile.username}`}
-          leading={<Avatar user={profile} />}
           trailing={
             <Button
               label={t('friends.share')}

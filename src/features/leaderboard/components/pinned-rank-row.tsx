@@ -36,7 +36,7 @@ const useStyles = createThemedStyles(({ colors, radius, spacing }) => ({
     position: 'absolute',
     left: spacing.lg,
     right: spacing.lg,
-    padding: spacing.xs,
+    paddingHorizontal: spacing.xs,
     borderWidth: 1,
     borderColor: colors.work,
     borderRadius: radius.card,

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import type { LeaderboardEntry } from '@/shared/api';
 import { Avatar, Text } from '@/shared/components';
 import { useLocalization } from '@/shared/i18n';
-import { createThemedStyles, useTheme } from '@/shared/theme';
+import { ARTWORK_COLORS, createThemedStyles, useTheme } from '@/shared/theme';
 
 import { describeEntry } from '../standings';
 
@@ -34,25 +34,33 @@ interface PodiumColumnProps {
 export function PodiumColumn({ entry, isOwn }: PodiumColumnProps): ReactElement {
   const { colors } = useTheme();
   const styles = useStyles();
-  const { name, hours, accessibilityLabel } = describeEntry(entry, isOwn, useLocalization());
+  const localization = useLocalization();
+  const { hours, accessibilityLabel } = describeEntry(entry, isOwn, localization);
   const isLeader = entry.rank === 1;
 
   return (
     <View accessible aria-label={accessibilityLabel}>
       <View style={styles.portrait}>
-        {isLeader && <Crown size={22} color={colors.streak} fill={colors.streak} />}
+        {isLeader && <Crown size={22} color={colors.streak} fill={ARTWORK_COLORS.ripening} />}
         <View style={isOwn && styles.ownRing}>
           <Avatar user={entry.user} size={isLeader ? 'large' : 52} />
         </View>
+        {isOwn && (
+          <View style={styles.ownBadge}>
+            <Text variant="microStrong" color="onAccent" maxFontSizeMultiplier={1.3}>
+              {localization.t('leaderboard.you')}
+            </Text>
+          </View>
+        )}
       </View>
       <Text
         variant="bodyStrong"
         color={isOwn ? 'work' : 'text'}
         align="center"
-        numberOfLines={2}
+        numberOfLines={1}
         maxFontSizeMultiplier={1.3}
       >
-        {name}
+        {entry.user.displayName}
       </Text>
       <Text variant="caption" color="textSecondary" align="center" maxFontSizeMultiplier={1.3}>
         {hours}
@@ -65,6 +73,13 @@ export function PodiumColumn({ entry, isOwn }: PodiumColumnProps): ReactElement 
 const useStyles = createThemedStyles(({ colors, radius, spacing }) => ({
   portrait: { alignItems: 'center', gap: 2, marginBottom: spacing.xs },
   ownRing: { padding: 2, borderWidth: 2, borderColor: colors.work, borderRadius: radius.capsule },
+  ownBadge: {
+    position: 'absolute',
+    bottom: -spacing.xs,
+    paddingHorizontal: spacing.sm,
+    borderRadius: radius.capsule,
+    backgroundColor: colors.work,
+  },
   pedestal: {
     alignItems: 'center',
     justifyContent: 'center',

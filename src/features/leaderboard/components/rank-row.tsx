@@ -37,11 +37,11 @@ export function RankRow({ entry, isOwn, gapText }: RankRowProps): ReactElement {
       </Text>
       <Avatar user={entry.user} size={40} />
       <View style={styles.name}>
-        <Text variant={isOwn ? 'bodyStrong' : 'label'} numberOfLines={2}>
+        <Text variant={isOwn ? 'bodyStrong' : 'label'} numberOfLines={gapText ? 1 : 2}>
           {name}
         </Text>
         {gapText !== undefined && (
-          <Text variant="caption" color="textSecondary" numberOfLines={2}>
+          <Text variant="caption" color="textSecondary" numberOfLines={1}>
             {gapText}
           </Text>
         )}
@@ -65,6 +65,6 @@ const useStyles = createThemedStyles(({ colors, radius, spacing }) => ({
     borderRadius: radius.card - spacing.xs,
   },
   own: { backgroundColor: colors.workTint },
-  rank: { minWidth: 28 },
+  rank: { minWidth: 30 },
   name: { flex: 1, paddingLeft: spacing.xs },
 }));

@@ -10,7 +10,7 @@ export const notices = defineMessages({
     new: 'New',
     requestAccepted: 'Accepted',
     emptyTitle: 'No notifications yet',
-    emptyText: 'Friend requests and their answers show up here.',
+    emptyText: 'Friend requests and replies show up here.',
   },
   tr: {
     title: 'Bildirimler',
