@@ -37,7 +37,7 @@ export function SessionRow({ session, onDelete }: SessionRowProps): ReactElement
           {time}
         </Text>
         <View style={[styles.mode, isInline && styles.inlineMode]}>
-          <Text color="textSecondary" numberOfLines={2} style={styles.modeName}>
+          <Text variant="label" color="textSecondary" numberOfLines={2} style={styles.modeName}>
             {mode}
           </Text>
           {session.isPending && <Pill label={t('common.pending')} tone="warning" size="small" />}
