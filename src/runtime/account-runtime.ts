@@ -17,6 +17,7 @@ import {
   type Credentials,
 } from '@/shared/account';
 import type { Adapters } from '@/shared/adapters';
+import type { RecordStore } from '@/shared/storage';
 
 /** The running services of one signed-in account. */
 export interface AccountRuntime {
@@ -42,9 +43,13 @@ interface DeviceServices {
 export async function startAccountRuntime(
   { adapters, auth, settings }: DeviceServices,
   credentials: Credentials,
+  loadedRecords?: RecordStore,
 ): Promise<AccountRuntime> {
-  const scope = await openAccountScope(adapters, credentials, (failure) =>
-    auth.rejectToken(credentials.token, failure),
+  const scope = await openAccountScope(
+    adapters,
+    credentials,
+    (failure) => auth.rejectToken(credentials.token, failure),
+    loadedRecords,
   );
   const history = new HistoryService(scope);
   const timer = new TimerService(scope, history, settings);

@@ -4,7 +4,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import { AuthService, type AuthState } from '@/features/auth';
 import { SettingsService } from '@/features/settings';
 import type { Adapters } from '@/shared/adapters';
-import { openRecordStore } from '@/shared/storage';
+import { openRecordStore, type RecordStore } from '@/shared/storage';
 
 import { startAccountRuntime, type AccountRuntime } from './account-runtime';
 
@@ -30,11 +30,13 @@ export async function startAppRuntime(
   ]);
   const settings = new SettingsService(deviceRecords, adapters.locale.getLanguage());
   const store = createStore<{ account: AccountRuntime | null }>(() => ({ account: null }));
+  // Records outlive a sign-out, so a write that the device refused is retried and not lost.
+  const recordsByUserId = new Map<string, RecordStore>();
 
   async function switchAccount({ credentials, signOutReason }: AuthState): Promise<void> {
     const { account } = store.getState();
     if (account) {
-      const { records } = account.scope;
+      const { records, userId } = account.scope;
       account.stop();
       store.setState({ account: null });
       await account.alerts.cancelAlerts();
@@ -43,12 +45,12 @@ export async function startAppRuntime(
         // The system also evicts these files, so a failure must not block the next sign-in.
         adapters.fileCache.clear().catch(() => undefined);
       }
-      await records.flush();
-      records.close();
+      recordsByUserId.set(userId, records.handOver());
     }
     if (credentials) {
+      const records = recordsByUserId.get(credentials.userId);
       store.setState({
-        account: await startAccountRuntime({ adapters, auth, settings }, credentials),
+        account: await startAccountRuntime({ adapters, auth, settings }, credentials, records),
       });
     }
   }
@@ -75,6 +77,7 @@ export async function startAppRuntime(
       const { account } = store.getState();
       account?.stop();
       account?.scope.records.close();
+      recordsByUserId.forEach((records) => records.close());
       deviceRecords.close();
     },
   };

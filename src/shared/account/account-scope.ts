@@ -26,12 +26,14 @@ export interface AccountScope extends Credentials {
   connectivity: StoreApi<{ isOffline: boolean }>;
 }
 
+/** `loadedRecords` are the account's records from an earlier sign-in of this process, if any. */
 export async function openAccountScope(
   adapters: Adapters,
   { userId, token }: Credentials,
   onUnauthorized: (failure: ApiFailure) => void,
+  loadedRecords?: RecordStore,
 ): Promise<AccountScope> {
-  const records = await openRecordStore(adapters, `account/${userId}/`);
+  const records = loadedRecords ?? (await openRecordStore(adapters, `account/${userId}/`));
   const connectivity = createStore(() => ({ isOffline: !adapters.network.isConnected() }));
 
   function onOutcome(failure: ApiFailure | null): void {

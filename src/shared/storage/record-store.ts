@@ -3,7 +3,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { Adapters } from '@/shared/adapters/types';
 
-import { createWriteQueue } from './write-queue';
+import { createWriteQueue, type WriteQueue } from './write-queue';
 
 /** A stored format. A record is the JSON `{"version": …, "value": …}`. */
 export interface RecordFormat<Value> {
@@ -30,6 +30,11 @@ export interface RecordStore {
   clear(): void;
   /** Resolves when every write is stored, or when one has failed. */
   flush(): Promise<void>;
+  /**
+   * Ignores later writes, and returns a store with the same records. Queued writes are still
+   * retried, whereas `close` drops them.
+   */
+  handOver(): RecordStore;
   close(): void;
 }
 
@@ -45,14 +50,29 @@ export async function openRecordStore(
     hasDamagedRecord: false,
   }));
   const queue = createWriteQueue((hasWriteFailure) => status.setState({ hasWriteFailure }));
+  return createRecordStore({ storage, createUuid, keyPrefix, jsonByName, status, queue });
+}
+
+/** What a store shares with the one that it hands over to. */
+interface LoadedRecords extends Pick<Adapters, 'storage' | 'createUuid'> {
+  keyPrefix: string;
+  jsonByName: Map<string, string>;
+  status: StoreApi<StorageStatus>;
+  queue: WriteQueue;
+}
+
+function createRecordStore(loadedRecords: LoadedRecords): RecordStore {
+  const { storage, createUuid, keyPrefix, jsonByName, status, queue } = loadedRecords;
+  let isHandedOver = false;
 
   function writeJson(name: string, json: string): void {
-    if (jsonByName.get(name) === json) return;
+    if (isHandedOver || jsonByName.get(name) === json) return;
     jsonByName.set(name, json);
     queue.add(() => storage.setItem(keyPrefix + name, json));
   }
 
   function removeNames(names: string[]): void {
+    if (isHandedOver) return;
     const keys = names.filter((name) => jsonByName.delete(name)).map((name) => keyPrefix + name);
     if (keys.length > 0) queue.add(() => storage.removeItems(keys));
   }
@@ -75,6 +95,10 @@ export async function openRecordStore(
     remove: (name) => removeNames([name]),
     clear: () => removeNames([...jsonByName.keys()]),
     flush: queue.flush,
+    handOver() {
+      isHandedOver = true;
+      return createRecordStore(loadedRecords);
+    },
     close: queue.close,
   };
 }
