@@ -64,16 +64,23 @@ export class HistoryService {
 
   /** Logging a session that is already in the outbox changes nothing. */
   logSession(session: Session): void {
-    const sessions = this.listSessions(session.localDate);
-    const deltaSec = measureSessionsSec([...sessions, session]) - measureSessionsSec(sessions);
+    const deltaSec = this.measureDeltaSec(session.localDate, (sessions) => [...sessions, session]);
     this.scope.outbox.enqueue({ type: 'createSession', session, deltaSec }, session.id);
   }
 
   deleteSession({ id, localDate }: Pick<Session, 'id' | 'localDate'>): void {
-    const sessions = this.listSessions(localDate);
-    const otherSessions = sessions.filter((session) => session.id !== id);
-    const deltaSec = measureSessionsSec(otherSessions) - measureSessionsSec(sessions);
+    const deltaSec = this.measureDeltaSec(localDate, (sessions) =>
+      sessions.filter((session) => session.id !== id),
+    );
     this.scope.outbox.enqueue({ type: 'deleteSession', sessionId: id, localDate, deltaSec });
+  }
+
+  /**
+   * Names the dates on which the server may already hold a session that is still to be logged.
+   * Their totals then never include a session that `logSession` could not see to overlap.
+   */
+  setItemizedDates(localDates: LocalDate[]): void {
+    this.sync.itemizedDates = localDates;
   }
 
   /** The sessions of `localDate` that this device knows, pending ones included. */
@@ -110,6 +117,19 @@ export class HistoryService {
       await this.sync.pullDaySessions(today);
     }
     return null;
+  }
+
+  /**
+   * The effect of `change` on the total of `localDate`. A day's list can hold a session that its
+   * total does not include yet, so the total is never taken below the sum of the changed list.
+   */
+  private measureDeltaSec(
+    localDate: LocalDate,
+    change: (sessions: Session[]) => Session[],
+  ): number {
+    const sessions = this.listSessions(localDate);
+    const totalSec = this.deriveState().totals[localDate] ?? 0;
+    return measureSessionsSec(change(sessions)) - Math.min(measureSessionsSec(sessions), totalSec);
   }
 
   private deriveState(): HistoryState {

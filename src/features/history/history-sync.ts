@@ -9,6 +9,7 @@ import {
   getOutstandingCommands,
   setTotals,
 } from './daily-totals';
+import { measureSessionsSec } from './day-sessions';
 import type { HistoryCopy } from './history-copy';
 
 interface DateReceipt {
@@ -25,6 +26,8 @@ interface DateReceipt {
  * Versions are kept in memory only: responses can arrive out of order only within one process.
  */
 export class HistorySync {
+  /** Dates whose total is taken from the server only together with their sessions. */
+  itemizedDates: LocalDate[] = [];
   private readonly newestReceipts = new Map<LocalDate, DateReceipt>();
   private readonly pullVersionsByStartDate = new Map<LocalDate, number>();
   private readonly etags = new Map<StatsPeriod, string>();
@@ -41,12 +44,24 @@ export class HistorySync {
     // A 304 would hide the dates that this pull skipped.
     if (isComplete && response.etag) this.etags.set(period, response.etag);
     else this.etags.delete(period);
+    if (!isComplete)
+      await Promise.all(this.itemizedDates.map((date) => this.pullDaySessions(date)));
   }
 
   async pullDaySessions(localDate: LocalDate): Promise<void> {
     const { sessions, historyVersion } = await this.scope.api.listSessions(localDate, localDate);
     if (historyVersion < (this.newestReceipts.get(localDate)?.historyVersion ?? 0)) return;
     this.copy.saveDaySessions(localDate, sessions, this.scope.today.getState().localDate);
+
+    const { totals, acknowledgedEntryId } = this.copy.store.getState();
+    if (!this.itemizedDates.includes(localDate)) return;
+    if (this.getOutstandingDates(acknowledgedEntryId).has(localDate)) return;
+    const focusSec = measureSessionsSec(sessions);
+    this.newestReceipts.set(localDate, { focusSec, historyVersion });
+    this.copy.saveTotals({
+      totals: setTotals(totals, [[localDate, focusSec]]),
+      acknowledgedEntryId,
+    });
   }
 
   applyAcknowledgement({
@@ -72,7 +87,7 @@ export class HistorySync {
 
     const { totals } = this.copy.store.getState();
     this.copy.saveTotals({
-      totals: this.getOutstandingDates(entryId).has(localDate)
+      totals: this.getSkippedDates(entryId).has(localDate)
         ? addCommandDeltas(totals, [command])
         : setTotals(totals, [[localDate, receipt.focusSec]]),
       acknowledgedEntryId: entryId,
@@ -82,7 +97,7 @@ export class HistorySync {
   /** Replaces the dates from `from` onward. Returns false when it had to skip one. */
   private applyStats({ from, historyVersion, dailyTotals }: Stats): boolean {
     const { totals, acknowledgedEntryId, hasTotals } = this.copy.store.getState();
-    const outstandingDates = this.getOutstandingDates(acknowledgedEntryId);
+    const skippedDates = this.getSkippedDates(acknowledgedEntryId);
     const pulledTotals = new Map(dailyTotals.map((total) => [total.localDate, total.focusSec]));
     for (const localDate of Object.keys(totals)) {
       if (localDate >= from && !pulledTotals.has(localDate)) pulledTotals.set(localDate, 0);
@@ -90,14 +105,15 @@ export class HistorySync {
 
     const differences = [...pulledTotals].filter(([date, sec]) => sec !== (totals[date] ?? 0));
     const changes = differences.filter(
-      ([date]) => !outstandingDates.has(date) && historyVersion >= this.getDateVersion(date),
+      ([date]) => !skippedDates.has(date) && historyVersion >= this.getDateVersion(date),
     );
     if (changes.length > 0 || !hasTotals) {
       this.copy.saveTotals({ totals: setTotals(totals, changes), acknowledgedEntryId });
     }
     const previousVersion = this.pullVersionsByStartDate.get(from) ?? 0;
     this.pullVersionsByStartDate.set(from, Math.max(previousVersion, historyVersion));
-    return outstandingDates.size === 0 && changes.length === differences.length;
+    const hasOutstandingDates = this.getOutstandingDates(acknowledgedEntryId).size > 0;
+    return !hasOutstandingDates && changes.length === differences.length;
   }
 
   /** The newest `historyVersion` that the copy has seen for `localDate`. */
@@ -107,6 +123,11 @@ export class HistorySync {
       if (from <= localDate) version = Math.max(version, pullVersion);
     }
     return version;
+  }
+
+  /** The dates for which a total from the server is not taken. */
+  private getSkippedDates(acknowledgedEntryId: string | null): Set<LocalDate> {
+    return new Set([...this.getOutstandingDates(acknowledgedEntryId), ...this.itemizedDates]);
   }
 
   private getOutstandingDates(acknowledgedEntryId: string | null): Set<LocalDate> {

@@ -2,7 +2,7 @@ import { useMemo } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 
-import { useDailyTotals, type DailyTotals } from '@/features/history';
+import { useDailyTotals, useHistory, type DailyTotals } from '@/features/history';
 import { createRequiredContext } from '@/shared/create-required-context';
 
 import type { TimerState } from './engine';
@@ -19,14 +19,14 @@ export function useTimerState(): TimerState {
 /** Daily totals with the unfinished block, for Today and the streak. It changes once a minute. */
 export function useLiveTotals(): DailyTotals {
   const totals = useDailyTotals();
+  const history = useHistory();
   const unfinishedDayTotals = useStore(
     useTimer().store,
     useShallow(({ state, nowSec }) =>
       Object.fromEntries(
-        Object.entries(getUnfinishedDayTotals(totals, state, nowSec)).map(([date, focusSec]) => [
-          date,
-          focusSec - (focusSec % 60),
-        ]),
+        Object.entries(
+          getUnfinishedDayTotals(totals, state, nowSec, (date) => history.listSessions(date)),
+        ).map(([date, focusSec]) => [date, focusSec - (focusSec % 60)]),
       ),
     ),
   );

@@ -8,9 +8,11 @@ import type { Unsubscribe } from '@/shared/adapters';
 import { sessionSchema, type Session } from '@/shared/api';
 import { createEmitter } from '@/shared/emitter';
 import type { RecordFormat } from '@/shared/storage';
-import { toEpochSec } from '@/shared/time';
+import { splitByLocalDate, toEpochSec, type LocalDate } from '@/shared/time';
 
 import {
+  getBlockIntervals,
+  getUnfinishedBlock,
   IDLE_STATE,
   reduceTimer,
   timerStateSchema,
@@ -45,6 +47,7 @@ export interface TimerSnapshot {
 export class TimerService {
   readonly store;
   private readonly transitions = createEmitter<TimerTransition & { event: TimerEvent }>();
+  private restoredBlockId: string | undefined;
   private tickTimeout: ReturnType<typeof setTimeout> | undefined;
 
   constructor(
@@ -112,6 +115,7 @@ export class TimerService {
   private restore(): void {
     const record = this.scope.records.read(RECORD_NAME, RECORD_FORMAT);
     if (record) {
+      this.restoredBlockId = getUnfinishedBlock(record.state, Infinity)?.id;
       this.commit(record);
       this.store.setState({ state: record.state });
     }
@@ -128,6 +132,14 @@ export class TimerService {
     this.scope.records.write(RECORD_NAME, RECORD_FORMAT, { state, finishedSessions });
     finishedSessions.forEach((session) => this.history.logSession(session));
     this.scope.records.write(RECORD_NAME, RECORD_FORMAT, { state, finishedSessions: [] });
+    this.history.setItemizedDates(this.listRestoredBlockDates(state));
+  }
+
+  /** If a write failed before the kill, the server may already hold the restored block. */
+  private listRestoredBlockDates(state: TimerState): LocalDate[] {
+    const block = getUnfinishedBlock(state, Infinity);
+    if (!block || block.id !== this.restoredBlockId) return [];
+    return [...splitByLocalDate(getBlockIntervals(block), block.timeZone).keys()];
   }
 }
 

@@ -60,12 +60,13 @@ export function measureBlockSec(block: Block): number {
 }
 
 /**
- * The block's UUID with its last 12 digits replaced by the session's end. Logging a block twice
- * gives the same ids. If its end was uploaded but never stored, and it then ran on, the longer
- * session gets a new id and the server counts the overlap once.
+ * The block's UUID with its last 12 digits replaced by the session's end (8) and length (4).
+ * Logging a block twice gives the same ids. If it was uploaded but never stored, and then ran
+ * differently, the changed session gets a new id and the server counts the overlap once.
  */
-function deriveSessionId(blockId: string, endSec: number): string {
-  return blockId.slice(0, -12) + endSec.toString(16).padStart(12, '0');
+function deriveSessionId(blockId: string, endSec: number, focusSec: number): string {
+  const endDigits = endSec.toString(16).padStart(8, '0').slice(-8);
+  return blockId.slice(0, -12) + endDigits + focusSec.toString(16).padStart(4, '0');
 }
 
 /** One session per local date; none for a block under `MIN_BLOCK_SEC`. */
@@ -80,13 +81,14 @@ export function createSessions(block: Block, { preset }: Plan, source: SessionSo
       const intervals = dayIntervals.slice(index, index + MAX_INTERVALS_PER_SESSION);
       const startSec = Math.min(...intervals.map((interval) => interval.startSec));
       const endSec = Math.max(...intervals.map((interval) => interval.endSec));
+      const focusSec = measureUnionSec(intervals);
       sessions.push({
-        id: deriveSessionId(block.id, endSec),
+        id: deriveSessionId(block.id, endSec, focusSec),
         mode: preset ? 'custom' : 'pomodoro',
         presetId: preset?.id ?? null,
         presetName: preset?.name ?? null,
         ...formatInterval({ startSec, endSec }),
-        focusSec: measureUnionSec(intervals),
+        focusSec,
         localDate,
         source,
         timeZone: block.timeZone,
