@@ -20,7 +20,11 @@ export interface ServerControls {
   signIn(email: string): Promise<ApiSchemas['SignInResult']>;
 }
 
-export function createServerControls(baseUrl: string): ServerControls {
+/** `sleep` is for a caller that has replaced the global timers. */
+export function createServerControls(
+  baseUrl: string,
+  sleep = (delayMs: number) => new Promise<void>((resolve) => setTimeout(resolve, delayMs)),
+): ServerControls {
   const http = create({ baseURL: baseUrl, timeout: 15_000, proxy: false });
 
   async function listMail(email: string): Promise<MailMessage[]> {
@@ -34,7 +38,7 @@ export function createServerControls(baseUrl: string): ServerControls {
       const messages = await listMail(email);
       const code = messages[0]?.text.match(/\b\d{6}\b/)?.[0];
       if (code && messages.length > previousCount) return code;
-      await new Promise((resolve) => setTimeout(resolve, MAIL_POLL_INTERVAL_MS));
+      await sleep(MAIL_POLL_INTERVAL_MS);
     }
     throw new Error(`No sign-in code arrived for ${email}.`);
   }

@@ -1,6 +1,6 @@
 import { randomBytes } from 'node:crypto';
 
-import { create, type AxiosAdapter, type AxiosInstance } from 'axios';
+import { create, getAdapter, type AxiosAdapter, type AxiosInstance } from 'axios';
 
 import type { ApiSchemas, ProfileUpdate, Session, User } from '@/shared/api/types';
 
@@ -15,14 +15,14 @@ export class Backend<Controls extends BackendControls = BackendControls> {
   constructor(
     readonly url: string,
     readonly controls: Controls,
-    private readonly adapter?: AxiosAdapter,
+    readonly adapter: AxiosAdapter = getAdapter('http'),
   ) {}
 
   /** A client that resolves on every status. */
   createClient(user?: { token: string }): AxiosInstance {
     return create({
       baseURL: this.url,
-      adapter: this.adapter ?? 'http',
+      adapter: this.adapter,
       proxy: false,
       validateStatus: () => true,
       headers: user ? { Authorization: `Bearer ${user.token}` } : {},

@@ -1,24 +1,11 @@
 import type { AxiosResponse } from 'axios';
 
-import { createMemoryApi, MEMORY_API_URL } from '../../dev/api';
-import { Backend } from './backend';
+import type { Backend } from './backend';
+import { createMemoryBackend } from './memory-backend';
 import { test as base } from './server-fixtures';
 
 export interface ContractOptions {
   backendName: 'memory' | 'server';
-}
-
-function createMemoryBackend(startTimeMs: number): Backend {
-  const api = createMemoryApi();
-  api.clock.setTimeMs(startTimeMs);
-  const controls: Backend['controls'] = {
-    setClock: async (timeMs) => api.clock.setTimeMs(timeMs),
-    async receiveCode(email, requestCode) {
-      await requestCode();
-      return api.getLastCode(email);
-    },
-  };
-  return new Backend(MEMORY_API_URL, controls, api.adapter);
 }
 
 /** Each contract project sets `backendName`, so that one set of tests covers both backends. */

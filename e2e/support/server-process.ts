@@ -4,6 +4,7 @@ import { once } from 'node:events';
 import { userInfo } from 'node:os';
 import { setTimeout as sleep } from 'node:timers/promises';
 
+import axios from 'axios';
 import { Client } from 'pg';
 
 import { findFreePort, LOOPBACK_HOST } from './loopback';
@@ -35,8 +36,8 @@ async function dropDatabase(databaseName: string): Promise<void> {
 }
 
 function isReady(url: string): Promise<boolean> {
-  return fetch(`${url}/readyz`).then(
-    (response) => response.ok,
+  return axios.get(`${url}/readyz`, { proxy: false }).then(
+    () => true,
     () => false,
   );
 }
