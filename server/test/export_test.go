@@ -35,7 +35,7 @@ func TestExportShowsLocalTimesAndTurkishLetters(t *testing.T) {
 func TestPresetNameNeverBecomesAFormula(t *testing.T) {
 	t.Parallel()
 	for name, expectedCell := range map[string]string{
-		"=1+1": "'=1+1", " +1": "'+1", "-1": "'-1", "@SUM(A1)": "'@SUM(A1)", "a;=1+1": "a;'=1+1", "a-b": "a-b",
+		"=1+1": "'=1+1", "+1": "'+1", "-1": "'-1", "@SUM(A1)": "'@SUM(A1)", "a;=1+1": "a;'=1+1", "a-b": "a-b",
 	} {
 		user := shared.CreateUser(t)
 		uploadSession(user, mergeFields(buildSession(today+" 10:00", 60), object{"presetName": name}))

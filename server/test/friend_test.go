@@ -16,6 +16,7 @@ func TestSearchAcceptsAUsernameAsTyped(t *testing.T) {
 	t.Parallel()
 	searcher, target := shared.CreateUser(t), shared.CreateUser(t)
 	updateProfile(target, object{"username": "ilker"})
+	defer target.Delete("/me") // Frees the username for a repeated run.
 
 	for _, input := range []string{"ILKER", " @ilker "} {
 		assert.Equal(t, target.ID, harness.Fetch[api.UserSearchResult](searcher, "/users?username="+url.QueryEscape(input)).User.ID)

@@ -64,9 +64,9 @@ func deleteSession(user *harness.Client, session object) api.HistoryReceipt {
 	return harness.Decode[api.HistoryReceipt](user.Delete(fmt.Sprint("/sessions/", session["id"])), http.StatusOK)
 }
 
-func listSessions(user *harness.Client, date string) []api.Session {
+func listTodaysSessions(user *harness.Client) []api.Session {
 	user.T.Helper()
-	return harness.Fetch[api.SessionList](user, "/sessions?from="+date+"&to="+date).Sessions
+	return harness.Fetch[api.SessionList](user, "/sessions?from="+today+"&to="+today).Sessions
 }
 
 // getTotals returns the user's daily totals by date.

@@ -21,7 +21,7 @@ func TestUploadIsListedWithItsDefaults(t *testing.T) {
 	receipt := uploadSession(user, buildSession(today+" 10:00", 1500))
 
 	assert.Equal(t, []any{today, 1500, int64(1)}, []any{receipt.DailyTotal.LocalDate.String(), receipt.DailyTotal.FocusSec, receipt.HistoryVersion})
-	listed := listSessions(user, today)
+	listed := listTodaysSessions(user)
 	require.Len(t, listed, 1)
 	assert.Equal(t, "Europe/Istanbul", listed[0].TimeZone)
 	assert.Equal(t, []api.Interval{buildInterval(today+" 10:00", today+" 10:25")}, listed[0].Intervals)
@@ -76,7 +76,7 @@ func TestRetryAfterADeletionDoesNotRestoreTheSession(t *testing.T) {
 	assert.Equal(t, []any{0, int64(2)}, []any{deletion.DailyTotal.FocusSec, deletion.HistoryVersion})
 	assert.Equal(t, deletion, retry)
 	assert.Empty(t, getTotals(user))
-	assert.Empty(t, listSessions(user, today))
+	assert.Empty(t, listTodaysSessions(user))
 }
 
 func TestDeletionThatOvertakesItsUploadWins(t *testing.T) {
@@ -122,12 +122,12 @@ func TestSessionIDsAreScopedToTheirUser(t *testing.T) {
 	session := buildSession(today+" 10:00", 1500)
 	uploadSession(owner, session)
 
-	assert.Empty(t, listSessions(other, today))
+	assert.Empty(t, listTodaysSessions(other))
 	uploadSession(other, mergeFields(session, object{"focusSec": 60}))
 	deleteSession(other, session)
 
 	assert.Equal(t, map[string]int{today: 1500}, getTotals(owner))
-	assert.Len(t, listSessions(owner, today), 1)
+	assert.Len(t, listTodaysSessions(owner), 1)
 }
 
 func TestListIsOrderedAndIncludesBothDates(t *testing.T) {

@@ -60,7 +60,8 @@ var statusByCode = map[api.ErrorCode]int{
 
 // writeError answers with the Error body. Only the text of an *apperror.Error reaches the client.
 func writeError(c *gin.Context, err error) {
-	if errors.Is(err, context.Canceled) && !c.Writer.Written() {
+	isAbandoned := errors.Is(err, context.Canceled) && errors.Is(c.Request.Context().Err(), context.Canceled)
+	if isAbandoned && !c.Writer.Written() {
 		c.AbortWithStatus(statusClientClosed)
 		return
 	}
