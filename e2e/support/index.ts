@@ -5,4 +5,5 @@ export { START_TIME } from '../../dev/testing/start-time';
 export { createUsername } from './backend';
 export { test } from './fixtures';
 export type { Phone } from './phone';
+export { pressButton } from './press-button';
 export { defineScene, type SceneContext } from './scenes';
