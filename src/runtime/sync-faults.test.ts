@@ -58,6 +58,18 @@ test('deleting a listed session that the total lacks leaves the other sessions c
   expect(getTotal(services)).toBe(600);
 });
 
+test('a deletion that is acknowledged before a pending upload stays subtracted', async () => {
+  const services = await startServices({ adapters });
+  const [session] = api.addSessions(user, [{ startedAt: `${TODAY}T08:00:00+03:00` }]);
+  await services.history.getDaySessionsQuery(TODAY).queryFn();
+  adapters.http.injectFault('POST /sessions', 'lostRequest', Infinity);
+  await dispatchAt(services, `${TODAY}T10:00`, 'start');
+  await dispatchAt(services, `${TODAY}T10:10`, 'stop');
+  services.history.deleteSession(session);
+  await jest.advanceTimersByTimeAsync(0);
+  expect([api.listSessions(user), getTotal(services)]).toEqual([[], 600]);
+});
+
 describe('a block that was uploaded while writes failed, then restored after a kill', () => {
   async function restoreUploadedBlock() {
     const services = await startServices({ adapters });

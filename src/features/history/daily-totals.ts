@@ -43,10 +43,19 @@ export function setTotals(
 ): DailyTotals {
   const changedTotals = { ...totals };
   for (const [localDate, focusSec] of changes) {
-    if (focusSec > 0) changedTotals[localDate] = focusSec;
+    if (focusSec !== 0) changedTotals[localDate] = focusSec;
     else Reflect.deleteProperty(changedTotals, localDate);
   }
   return changedTotals;
+}
+
+/**
+ * A figure in the copy is negative when a deletion was acknowledged before the upload whose
+ * `deltaSec` brought its session in. It stays so in the copy, and is never shown.
+ */
+export function dropNegativeTotals(totals: DailyTotals): DailyTotals {
+  if (Object.values(totals).every((focusSec) => focusSec > 0)) return totals;
+  return Object.fromEntries(Object.entries(totals).filter(([, focusSec]) => focusSec > 0));
 }
 
 export function addCommandDeltas(totals: DailyTotals, commands: HistoryCommand[]): DailyTotals {

@@ -9,6 +9,7 @@ import type { LocalDate } from '@/shared/time';
 
 import {
   addCommandDeltas,
+  dropNegativeTotals,
   getOutstandingCommands,
   type DailyTotals,
   type HistoryCommand,
@@ -136,6 +137,9 @@ export class HistoryService {
     const { totals, acknowledgedEntryId } = this.copy.store.getState();
     const entries = this.scope.outbox.getEntries();
     const outstandingCommands = getOutstandingCommands(entries, acknowledgedEntryId);
-    return { totals: addCommandDeltas(totals, outstandingCommands), outstandingCommands };
+    return {
+      totals: dropNegativeTotals(addCommandDeltas(totals, outstandingCommands)),
+      outstandingCommands,
+    };
   }
 }

@@ -44,8 +44,8 @@ export class HistorySync {
     // A 304 would hide the dates that this pull skipped.
     if (isComplete && response.etag) this.etags.set(period, response.etag);
     else this.etags.delete(period);
-    if (!isComplete)
-      await Promise.all(this.itemizedDates.map((date) => this.pullDaySessions(date)));
+    if (isComplete) return;
+    await Promise.all(this.itemizedDates.map((date) => this.pullDaySessions(date)));
   }
 
   async pullDaySessions(localDate: LocalDate): Promise<void> {
