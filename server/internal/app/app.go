@@ -96,7 +96,9 @@ func (a *App) Close() error {
 	return errors.Join(a.redis.Close(), database.Close(a.DB))
 }
 
-func buildServices(settings config.Config, db *gorm.DB, redisClient *redis.Client, sender *mail.Sender, now func() time.Time, logger *slog.Logger) httpapi.Services {
+func buildServices(
+	settings config.Config, db *gorm.DB, redisClient *redis.Client, sender *mail.Sender, now func() time.Time, logger *slog.Logger,
+) httpapi.Services {
 	queue := job.NewQueue(redisClient, settings.Redis.Namespace)
 	authService := &auth.Service{DB: db, Queue: queue, Mail: sender, Now: now, Secret: []byte(settings.Secret), Limits: settings.CodeLimits}
 	avatars := &avatar.Service{DB: db, Bucket: avatar.NewBucket(settings.S3), Queue: queue, Now: now, Logger: logger}

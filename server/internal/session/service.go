@@ -43,7 +43,9 @@ const deleteSessionSQL = `
 
 // CreateSession stores upload and updates its date's total in one transaction.
 // For an id that is already stored or deleted it changes nothing, and isCreated is false.
-func (s *Service) CreateSession(ctx context.Context, caller auth.Caller, upload api.SessionUpload) (receipt api.HistoryReceipt, isCreated bool, err error) {
+func (s *Service) CreateSession(
+	ctx context.Context, caller auth.Caller, upload api.SessionUpload,
+) (receipt api.HistoryReceipt, isCreated bool, err error) {
 	session, refusal := buildSession(upload, caller.TimeZone, s.Now())
 	if refusal != nil {
 		// What was once accepted is never refused later, whatever the clock says by then.
