@@ -1,6 +1,6 @@
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
-import { useRef, useState, type ReactElement } from 'react';
+import { useImperativeHandle, useRef, useState, type ReactElement, type Ref } from 'react';
 import { Pressable, TextInput, View } from 'react-native';
 
 import { useLocalization } from '@/shared/i18n';
@@ -21,6 +21,8 @@ interface StepperProps {
   step?: number;
   unit?: string;
   hasError?: boolean;
+  /** Lets a form focus the input, which scrolls an invalid value into view. */
+  ref?: Ref<Pick<TextInput, 'focus'>>;
 }
 
 function parseInteger(text: string): number {
@@ -37,11 +39,13 @@ export function Stepper({
   step = 1,
   unit,
   hasError = false,
+  ref,
 }: StepperProps): ReactElement {
   const { t } = useLocalization();
   const { colors, scheme } = useTheme();
   const styles = useStyles();
   const inputRef = useRef<TextInput>(null);
+  useImperativeHandle(ref, () => ({ focus: () => inputRef.current?.focus() }), []);
   const [isFocused, setIsFocused] = useState(false);
   const [typedText, setTypedText] = useState('');
   const text = Object.is(parseInteger(typedText), value)
