@@ -6,7 +6,18 @@ import { LanguageContext, type Language } from '@/shared/i18n';
 
 import { createFakeAdapters } from '../../../dev/fakes';
 import { advanceTime } from '../../../dev/testing/render-app';
-import { Avatar, Button, ConfirmSheet, Screen, Stepper, ToastProvider, Toggle, useToast } from '.';
+import {
+  Avatar,
+  Button,
+  ConfirmSheet,
+  Screen,
+  Sheet,
+  Stepper,
+  Text,
+  ToastProvider,
+  Toggle,
+  useToast,
+} from '.';
 
 const HIDDEN = { includeHiddenElements: true };
 
@@ -155,6 +166,45 @@ describe('ConfirmSheet', () => {
     expect(onConfirm).not.toHaveBeenCalled();
     expect(screen.getByText('Delete Thesis?')).toBeOnTheScreen();
   });
+});
+
+describe('two open sheets', () => {
+  function ClosableSheet({ title }: { title: string }) {
+    const [isOpen, setIsOpen] = useState(true);
+    return (
+      <Sheet isOpen={isOpen} title={title} onClose={() => setIsOpen(false)}>
+        {null}
+      </Sheet>
+    );
+  }
+
+  beforeEach(() => {
+    renderComponent(
+      <>
+        <ClosableSheet title="First" />
+        <ClosableSheet title="Second" />
+      </>,
+    );
+  });
+
+  test('only the first is shown', () => {
+    expect(screen.getByText('First')).toBeOnTheScreen();
+    expect(screen.queryByText('Second', HIDDEN)).toBeNull();
+  });
+
+  test("the second is shown only after the first one's native dismissal", async () => {
+    fireEvent.press(getButton('Close'));
+    await advanceTime(220);
+    expect(screen.queryByText('Second', HIDDEN)).toBeNull();
+    await advanceTime(100);
+    expect(screen.getByText('Second')).toBeOnTheScreen();
+  });
+});
+
+test('Text gives the f of "fi" its own font size, which prevents the ligature', () => {
+  renderComponent(<Text style={{ fontSize: 20 }}>Profil fotoğrafı</Text>);
+  expect(screen.getByText('Profil fotoğrafı')).toBeOnTheScreen();
+  expect(screen.getByText('f')).toHaveStyle({ fontSize: 19.98 });
 });
 
 test('a toast disappears by itself', async () => {

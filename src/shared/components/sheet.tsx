@@ -28,11 +28,12 @@ export interface SheetProps {
   title: string;
   /** A request to close: the backdrop, the close button, a drag or Android's back button. */
   onClose(): void;
-  /** Called once the sheet is gone. iOS cannot present a second sheet or a picker before that. */
+  /** Called once the sheet is gone. iOS cannot present a picker or pop a screen before that. */
   onClosed?(): void;
   children: ReactNode;
 }
 
+/** One sheet shows at a time: a later one waits for it to close, so sheets must not be nested. */
 export function Sheet({ onClosed, ...panelProps }: SheetProps): ReactElement | null {
   const isMounted = useSheetPresence(panelProps.isOpen, onClosed);
   if (!isMounted) return null;

@@ -2,7 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import { useState, type ReactElement, type Ref } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
 
-import { BASE_LETTER_SPACING, createThemedStyles, useTheme } from '@/shared/theme';
+import { createThemedStyles, useTheme } from '@/shared/theme';
 
 import { FieldError } from './field-error';
 import { Text } from './text';
@@ -95,7 +95,8 @@ const useStyles = createThemedStyles(({ colors, radius, sizes, spacing, typograp
     padding: 0,
     fontFamily: typography.bodyLarge.fontFamily,
     fontSize: typography.bodyLarge.fontSize,
-    letterSpacing: BASE_LETTER_SPACING,
+    // Above 0.03 em, Android drops the "fi" ligature, whose dotless i reads as the Turkish ı.
+    letterSpacing: 0.55,
     color: colors.text,
     outlineStyle: 'solid',
     outlineWidth: 0,

@@ -1,7 +1,9 @@
 import type { ReactElement } from 'react';
-import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import { StyleSheet, Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
-import { BASE_LETTER_SPACING, useTheme, type ColorName, type TextVariant } from '@/shared/theme';
+import { useTheme, type ColorName, type TextVariant } from '@/shared/theme';
+
+import { breakLigatures } from './break-ligatures';
 
 export interface TextProps extends NativeTextProps {
   variant?: TextVariant;
@@ -18,20 +20,23 @@ export function Text({
   align,
   isTabular = false,
   style,
+  children,
   ...textProps
 }: TextProps): ReactElement {
   const { colors, typography } = useTheme();
+  const fontSize = StyleSheet.flatten(style)?.fontSize ?? typography[variant].fontSize;
   return (
     <NativeText
       maxFontSizeMultiplier={2}
       {...textProps}
       style={[
-        { letterSpacing: BASE_LETTER_SPACING },
         typography[variant],
         { color: colors[color], textAlign: align },
         isTabular && { fontVariant: ['tabular-nums'] },
         style,
       ]}
-    />
+    >
+      {breakLigatures(children, fontSize)}
+    </NativeText>
   );
 }

@@ -1,4 +1,5 @@
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useEffectEvent, useId, useState } from 'react';
+import { create } from 'zustand';
 
 import { motion } from '@/shared/theme';
 
@@ -7,12 +8,37 @@ const NATIVE_DISMISSAL_MS = 60;
 
 type SheetPhase = 'open' | 'exiting' | 'dismissing' | 'closed';
 
-/** Returns whether the sheet's `Modal` is mounted: while `isOpen`, and for the exit animation. */
+const useSheetQueue = create<{ sheetIds: string[] }>(() => ({ sheetIds: [] }));
+
+/**
+ * Queues the sheet while `isQueued`, and returns whether it is first. iOS refuses to present a
+ * `Modal` while another is presented, and React Native never retries.
+ */
+function useIsFirstInQueue(isQueued: boolean): boolean {
+  const sheetId = useId();
+
+  useEffect(() => {
+    if (!isQueued) return undefined;
+    useSheetQueue.setState(({ sheetIds }) => ({ sheetIds: [...sheetIds, sheetId] }));
+    return () =>
+      useSheetQueue.setState(({ sheetIds }) => ({
+        sheetIds: sheetIds.filter((queuedId) => queuedId !== sheetId),
+      }));
+  }, [isQueued, sheetId]);
+
+  return useSheetQueue(({ sheetIds }) => sheetIds[0] === sheetId);
+}
+
+/**
+ * Returns whether the sheet's `Modal` is mounted: while `isOpen` and for the exit animation, once
+ * every sheet that opened earlier is gone.
+ */
 export function useSheetPresence(isOpen: boolean, onClosed?: () => void): boolean {
   const [phase, setPhase] = useState<SheetPhase>('closed');
   if (isOpen && phase !== 'open') setPhase('open');
   if (!isOpen && phase === 'open') setPhase('exiting');
 
+  const isFirstInQueue = useIsFirstInQueue(phase !== 'closed');
   const notifyClosed = useEffectEvent(() => onClosed?.());
 
   useEffect(() => {
@@ -27,5 +53,5 @@ export function useSheetPresence(isOpen: boolean, onClosed?: () => void): boolea
     return () => clearTimeout(timeout);
   }, [isOpen, phase]);
 
-  return phase === 'open' || phase === 'exiting';
+  return isFirstInQueue && (phase === 'open' || phase === 'exiting');
 }

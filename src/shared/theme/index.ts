@@ -4,10 +4,4 @@ export { createThemedStyles } from './create-themed-styles';
 export { ThemeProvider, useTheme, type ThemePreference } from './theme-provider';
 export type { Theme, ToneColors } from './themes';
 export { DISABLED_OPACITY, motion, radius, sizes, spacing } from './tokens';
-export {
-  BASE_LETTER_SPACING,
-  fontFamilies,
-  fonts,
-  typography,
-  type TextVariant,
-} from './typography';
+export { fontFamilies, fonts, typography, type TextVariant } from './typography';

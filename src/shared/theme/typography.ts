@@ -20,12 +20,6 @@ export const fontFamilies = {
   extraBold: 'PlusJakartaSans_800ExtraBold',
 } satisfies Record<string, keyof typeof fonts>;
 
-/**
- * Non-zero spacing discourages the font's "fi" ligature, whose dotless i reads as the Turkish ı.
- * React Native's renderer rejects the font variant `no-common-ligatures`.
- */
-export const BASE_LETTER_SPACING = 0.01;
-
 const { medium, semiBold, bold, extraBold } = fontFamilies;
 
 export const typography = {
