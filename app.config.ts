@@ -2,8 +2,10 @@ import type { ExpoConfig } from 'expo/config';
 
 import { version } from './package.json';
 
+const APP_NAME = 'Salkım';
 const APPLICATION_ID = 'app.salkim';
 const ACCENT_COLOR = '#C9331C';
+const ICON_BACKGROUND_COLOR = '#FFF4EE';
 const LIGHT_BACKGROUND_COLOR = '#F4F4F5';
 const DARK_BACKGROUND_COLOR = '#0A0A0C';
 
@@ -13,7 +15,7 @@ const PHOTOS_PERMISSION = {
 };
 
 const config: ExpoConfig = {
-  name: 'Salkım',
+  name: APP_NAME,
   slug: 'salkim',
   scheme: 'salkim',
   version,
@@ -29,6 +31,8 @@ const config: ExpoConfig = {
   ios: {
     bundleIdentifier: APPLICATION_ID,
     config: { usesNonExemptEncryption: false },
+    // The default is the Xcode product name, which is ASCII only: "Salkm".
+    infoPlist: { CFBundleName: APP_NAME },
     entitlements: { 'com.apple.developer.usernotifications.time-sensitive': true },
   },
   android: {
@@ -36,7 +40,7 @@ const config: ExpoConfig = {
     adaptiveIcon: {
       foregroundImage: './assets/adaptive-icon.png',
       monochromeImage: './assets/monochrome-icon.png',
-      backgroundColor: '#FFFFFF',
+      backgroundColor: ICON_BACKGROUND_COLOR,
     },
     // Without an exact alarm, Android can deliver the end of a phase an hour late. Android 13 and
     // later grant USE_EXACT_ALARM on install; Android 12 needs SCHEDULE_EXACT_ALARM.
@@ -50,8 +54,8 @@ const config: ExpoConfig = {
   plugins: [
     // Mods run in reverse order, so this one must precede expo-notifications.
     './plugins/without-push-entitlement',
-    'expo-router',
-    ['expo-localization', { supportedLocales: ['en', 'tr'] }],
+    ['expo-router', { sitemap: false }],
+    ['expo-localization', { supportedLocales: ['en', 'tr'], supportsRTL: false }],
     ['expo-notifications', { icon: './assets/notification-icon.png', color: ACCENT_COLOR }],
     ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: true }],
     [

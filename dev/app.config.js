@@ -16,5 +16,5 @@ module.exports = {
   experiments,
   platforms: ['ios', 'android', 'web'],
   web: { output: 'single', favicon: '../assets/favicon.png' },
-  extra: { apiPort: process.env.PORT ?? '8080' },
+  extra: { apiPort: process.env.PORT ?? '8080', router: { sitemap: false } },
 };
