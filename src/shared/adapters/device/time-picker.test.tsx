@@ -14,7 +14,7 @@ import { TimePicker } from './time-picker';
 jest.mock('@react-native-community/datetimepicker', () => ({
   __esModule: true,
   default: 'NativeTimeWheel',
-  DateTimePickerAndroid: { open: jest.fn(), dismiss: jest.fn() },
+  DateTimePickerAndroid: { open: jest.fn(), dismiss: jest.fn(async () => true) },
 }));
 
 const metrics = {

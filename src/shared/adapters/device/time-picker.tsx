@@ -7,6 +7,7 @@ import { useLocalization } from '@/shared/i18n';
 import { useTheme } from '@/shared/theme';
 
 import type { TimeOfDay, TimePickerProps } from '../types';
+import { ignoreRejection } from './ignore-rejection';
 
 // The picker works in UTC, because Hermes keeps a stale device zone until restart.
 const PICKER_TIME_ZONE = 'UTC';
@@ -28,13 +29,14 @@ function DialogTimePicker({ isOpen, value, onConfirm, onCancel }: TimePickerProp
       value: toDate(value),
       onValueChange: (_event, date) => onConfirm(toTimeOfDay(date)),
       onDismiss: onCancel,
+      onError: onCancel,
     }),
   );
 
   useEffect(() => {
     if (!isOpen) return;
     openDialog();
-    return () => void DateTimePickerAndroid.dismiss('time');
+    return () => ignoreRejection(DateTimePickerAndroid.dismiss('time'));
   }, [isOpen]);
 
   return null;
