@@ -9,12 +9,16 @@ import { seedMemoryApi } from './api/seed';
 import * as fakes from './fakes';
 import { createServerControls } from './server-controls';
 
+const LOOPBACK_HOSTNAMES = ['localhost', '127.0.0.1', '[::1]'];
+
 export type BackendName = 'server' | 'memory';
 
 /** The adapters for one backend, with the controls that the dev panel needs. */
 export interface Environment {
   adapters: Adapters;
   http: fakes.FakeHttpTransport;
+  /** Whether `setClock` and `signIn` work. The Go server serves them only on loopback. */
+  hasControls: boolean;
   emitPushEvent(event: PushEvent): void;
   setClock(timeMs: number): Promise<void>;
   /** Resolves with a token for a test login. */
@@ -41,6 +45,7 @@ export function createServerEnvironment(device: Adapters): Environment {
   return {
     adapters: { ...device, http, createPushChannel },
     http,
+    hasControls: LOOPBACK_HOSTNAMES.includes(new URL(baseUrl).hostname),
     emitPushEvent: scriptedEvents.emit,
     setClock: controls.setClock,
     signIn: async (email) => (await controls.signIn(email)).token,
@@ -63,6 +68,7 @@ export function createMemoryEnvironment(device: Adapters): Environment {
       createPushChannel: push.createChannel,
     },
     http,
+    hasControls: true,
     emitPushEvent: push.emit,
     setClock: async (timeMs) => api.clock.setTimeMs(timeMs),
     async signIn(email) {

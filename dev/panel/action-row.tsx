@@ -7,16 +7,21 @@ export interface PanelAction {
   run(): unknown;
 }
 
-interface ActionRowProps {
+export interface PanelSection {
   title: string;
+  note?: string;
   actions: PanelAction[];
+}
+
+interface ActionRowProps extends PanelSection {
   onRun(action: PanelAction): void;
 }
 
-export function ActionRow({ title, actions, onRun }: ActionRowProps): ReactElement {
+export function ActionRow({ title, note, actions, onRun }: ActionRowProps): ReactElement {
   return (
     <View style={styles.section}>
       <Text style={styles.title}>{title}</Text>
+      {note !== undefined && <Text style={styles.label}>{note}</Text>}
       <View style={styles.actions}>
         {actions.map((action) => (
           <Pressable

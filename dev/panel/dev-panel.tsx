@@ -40,8 +40,8 @@ export function DevPanel({ state }: { state: DevState }): ReactElement {
         onPress={() => setIsOpen(false)}
         style={styles.backdrop}
       />
+      {failure !== null && <Text style={styles.failure}>{failure}</Text>}
       <ScrollView style={styles.panel} contentContainerStyle={styles.content}>
-        {failure && <Text style={styles.failure}>{failure}</Text>}
         {listSections(state).map((section, index) => (
           <ActionRow key={index} {...section} onRun={runAction} />
         ))}
@@ -51,10 +51,11 @@ export function DevPanel({ state }: { state: DevState }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  handle: { position: 'absolute', top: '30%', right: 0, paddingLeft: 10, paddingVertical: 8 },
-  grip: { width: 5, height: 40, borderRadius: 3, backgroundColor: '#8E8E9880' },
-  backdrop: { flex: 1 },
+  // 16 points wide in all, so that it stays inside the screens' side margin.
+  handle: { position: 'absolute', top: '30%', right: 0, paddingHorizontal: 5, paddingVertical: 16 },
+  grip: { width: 6, height: 44, borderRadius: 3, backgroundColor: '#3556C4B3' },
+  backdrop: { flex: 1, backgroundColor: '#00000033' },
   panel: { flexGrow: 0, maxHeight: '55%', backgroundColor: '#19191E' },
   content: { gap: 14, padding: 16, paddingBottom: 48 },
-  failure: { color: '#FF7259', fontSize: 13 },
+  failure: { padding: 16, color: '#FF7259', backgroundColor: '#3A1913', fontSize: 13 },
 });

@@ -41,7 +41,7 @@ export function createDevStore(device: Adapters, clock: FakeClock): StoreApi<Dev
 
     async start() {
       const [storedItem] = await device.storage.getItemsByPrefix(CLOCK_OFFSET_KEY);
-      const clockOffsetMs = Number(storedItem?.[1] ?? 0);
+      const clockOffsetMs = serverEnvironment.hasControls ? Number(storedItem?.[1] ?? 0) : 0;
       clock.advanceMs(clockOffsetMs);
       set({ clockOffsetMs, isAppOpen: true });
       if (clockOffsetMs !== 0) await serverEnvironment.setClock(clock.getTimeMs());
@@ -55,7 +55,11 @@ export function createDevStore(device: Adapters, clock: FakeClock): StoreApi<Dev
         environment.http.setMode(get().mode);
         environment.http.setLatencyMs(get().latencyMs);
         set({ backend, environment });
-        if (get().clockOffsetMs !== 0) await environment.setClock(clock.getTimeMs());
+        if (get().clockOffsetMs === 0) return;
+        if (environment.hasControls) return environment.setClock(clock.getTimeMs());
+        // This server's clock cannot follow, so it would refuse each session with `clock_ahead`.
+        clock.advanceMs(-get().clockOffsetMs);
+        set({ clockOffsetMs: 0 });
       }),
     setMode(mode) {
       get().environment.http.setMode(mode);

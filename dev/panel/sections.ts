@@ -1,4 +1,4 @@
-import type { PanelAction } from './action-row';
+import type { PanelSection } from './action-row';
 import type { DevState } from './dev-store';
 
 const MINUTE_MS = 60_000;
@@ -9,7 +9,15 @@ const LATENCIES_SEC = [0, 2, 20];
 const TRANSPORT_MODES = ['online', 'offline', 'refusal'] as const;
 const PUSH_EVENT_TYPES = ['friend_requested', 'friend_accepted', 'friend_removed'] as const;
 
-export function listSections(state: DevState): { title: string; actions: PanelAction[] }[] {
+const NO_CONTROLS_SECTION: PanelSection = {
+  title: 'Test logins and the clock',
+  note:
+    'Sign in as defne@example.com, with the code that "npm run dev" prints. ' +
+    'For one-tap logins and the clock on a phone, choose the in-memory API.',
+  actions: [],
+};
+
+function listControlSections(state: DevState): PanelSection[] {
   const advanceClock = (durationMin: number): Promise<void> =>
     state.setClockOffsetMs(state.clockOffsetMs + durationMin * MINUTE_MS);
 
@@ -28,16 +36,25 @@ export function listSections(state: DevState): { title: string; actions: PanelAc
           label: durationMin < 60 ? `+${durationMin} min` : `+${durationMin / 60} h`,
           run: () => advanceClock(durationMin),
         })),
+        { label: '+30 min while killed', run: () => state.restartApp(() => advanceClock(30)) },
         { label: 'Reset', run: () => state.setClockOffsetMs(0) },
       ],
     },
+  ];
+}
+
+export function listSections(state: DevState): PanelSection[] {
+  return [
+    ...(state.environment.hasControls ? listControlSections(state) : [NO_CONTROLS_SECTION]),
     {
-      title: 'Kill the app',
-      actions: [
-        { label: 'Reopen now', run: () => state.restartApp() },
-        { label: 'Reopen 30 min later', run: () => state.restartApp(() => advanceClock(30)) },
-      ],
+      title: 'Backend',
+      actions: (['server', 'memory'] as const).map((backend) => ({
+        label: backend === 'server' ? 'Go server' : 'In-memory API',
+        isSelected: state.backend === backend,
+        run: () => state.setBackend(backend),
+      })),
     },
+    { title: 'Kill the app', actions: [{ label: 'Reopen now', run: () => state.restartApp() }] },
     {
       title: 'Requests',
       actions: TRANSPORT_MODES.map((mode) => ({
@@ -59,14 +76,6 @@ export function listSections(state: DevState): { title: string; actions: PanelAc
       actions: PUSH_EVENT_TYPES.map((type) => ({
         label: type,
         run: () => state.environment.emitPushEvent({ type }),
-      })),
-    },
-    {
-      title: 'Backend',
-      actions: (['server', 'memory'] as const).map((backend) => ({
-        label: backend === 'server' ? 'Go server' : 'In-memory API',
-        isSelected: state.backend === backend,
-        run: () => state.setBackend(backend),
       })),
     },
   ];
