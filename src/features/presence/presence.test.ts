@@ -118,6 +118,17 @@ describe('reporting', () => {
     expect(getVisibleState()).toBe('idle');
   });
 
+  test('a locked phone stays working after the clock jumps back', async () => {
+    const { adapters, getVisibleState } = await startWorking();
+    adapters.clock.advanceMs(-180 * MINUTE_MS);
+    await jest.advanceTimersByTimeAsync(1000);
+
+    adapters.lifecycle.setForeground(false);
+    await jest.advanceTimersByTimeAsync(20 * MINUTE_MS);
+
+    expect(getVisibleState()).toBe('working');
+  });
+
   test('a cold start with a running timer reports it again', async () => {
     const { launch, getVisibleState } = await startWorking();
     launches.pop()!.kill();

@@ -2,6 +2,7 @@ import type { TimerService, TimerState } from '@/features/timer';
 import type { AccountScope } from '@/shared/account';
 import type { Unsubscribe } from '@/shared/adapters';
 import type { PresenceUpdate } from '@/shared/api';
+import { toEpochSec } from '@/shared/time';
 
 const HEARTBEAT_INTERVAL_MS = 60_000;
 
@@ -31,15 +32,17 @@ export function startPresence(scope: AccountScope, timer: TimerService): Unsubsc
     lastSentAtMs = Math.max(nowMs, lastSentAtMs + 1);
     const sentAt = toTimestamp(lastSentAtMs);
     if (state.status === 'running') {
+      // The server reads the other times relative to `sentAt`, so they take the same offset.
+      const offsetSec = toEpochSec(lastSentAtMs - nowMs);
       return {
         state: state.phase.kind === 'work' ? 'working' : 'break',
-        since: toTimestamp(state.resumedAtSec * 1000),
-        phaseEndsAt: toTimestamp(state.phaseEndsAtSec * 1000),
+        since: toTimestamp((state.resumedAtSec + offsetSec) * 1000),
+        phaseEndsAt: toTimestamp((state.phaseEndsAtSec + offsetSec) * 1000),
         isBackground: !lifecycle.isForeground(),
         sentAt,
       };
     }
-    if (!lastUpdate || hasExpired(lastUpdate, nowMs)) return null;
+    if (!lastUpdate || hasExpired(lastUpdate, lastSentAtMs)) return null;
     // A retry keeps its `sentAt`, so it loses to anything that another device has sent since.
     return lastUpdate.state === 'idle' ? lastUpdate : { state: 'idle', since: sentAt, sentAt };
   }
