@@ -1,5 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import { REFRESH_INTERVAL_MS } from '@/shared/query';
+
 import {
   addFriend,
   countRequests,
@@ -11,21 +13,13 @@ import {
 import { pressAndSettle } from '../../../dev/testing/press-and-settle';
 import { advanceTime, createSignedInDevice, skipTime } from '../../../dev/testing/render-app';
 
+const MINUTE_MS = 60_000;
 const SHEET_TRANSITION_MS = 300;
-
-async function waitForSheet() {
-  await advanceTime(SHEET_TRANSITION_MS);
-}
 
 async function chooseOption(name: string, option: string) {
   await pressAndSettle(`Options for ${name}`);
   await pressAndSettle(option);
-  await waitForSheet();
-}
-
-async function waitMinutes(minutes: number) {
-  skipTime(minutes * 60_000 - 5000);
-  await advanceTime(5000);
+  await advanceTime(SHEET_TRANSITION_MS);
 }
 
 async function openWithRequest() {
@@ -70,6 +64,23 @@ describe('the list', () => {
     expect(screen.getByText('1 friend')).toBeVisible();
   });
 
+  test.each([
+    ['/', 'Couldn’t load your friends'],
+    ['/friends', 'Salkım is unavailable right now. Try again shortly.'],
+  ])(
+    'at %s, a periodic retry does not replace the error with a skeleton',
+    async (path, message) => {
+      const device = createSignedInDevice();
+      device.adapters.http.injectFault('GET /friends', { status: 503 }, Infinity);
+      await renderLoadedApp(device, path);
+      device.adapters.http.setLatencyMs(5000);
+
+      await advanceTime(REFRESH_INTERVAL_MS + 1000);
+
+      expect(screen.getByText(message)).toBeVisible();
+    },
+  );
+
   test('a cold start offline shows the stored friends', async () => {
     const device = createSignedInDevice();
     addFriend(device, 'Ece');
@@ -94,18 +105,19 @@ describe('status with no response from the server', () => {
     await openWithWorkingFriend(true);
     expect(screen.getByText('Working · 50 min left')).toBeVisible();
 
-    await waitMinutes(49);
+    skipTime(48 * MINUTE_MS);
+    await advanceTime(MINUTE_MS);
     expect(screen.getByText('Working · 1 min left')).toBeVisible();
-    await waitMinutes(1);
+    await advanceTime(MINUTE_MS);
     expect(screen.getByText('Idle')).toBeVisible();
   });
 
   test('any other presence is idle after 3 minutes', async () => {
     await openWithWorkingFriend(false);
 
-    await waitMinutes(2);
+    await advanceTime(2 * MINUTE_MS);
     expect(screen.getByText('Working · 48 min left')).toBeVisible();
-    await waitMinutes(1);
+    await advanceTime(MINUTE_MS);
     expect(screen.getByText('Idle')).toBeVisible();
   });
 });
@@ -207,7 +219,7 @@ describe('removing and blocking', () => {
     const { device } = await openWithRequest();
     await chooseOption('Can', 'Block');
     await pressAndSettle('Block');
-    await waitForSheet();
+    await advanceTime(SHEET_TRANSITION_MS);
     expect(getServerLists(device, device.user).blocked).toHaveLength(1);
 
     await pressAndSettle('Unblock Can');

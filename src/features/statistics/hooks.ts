@@ -1,11 +1,11 @@
-import type { UseQueryResult } from '@tanstack/react-query';
 import { useMemo, useState } from 'react';
 
 import { useDailyTotals, useDaySessions, type ListedSession } from '@/features/history';
 import { useProfile } from '@/features/profile';
-import { useIsOffline, useToday } from '@/shared/account';
+import { useToday } from '@/shared/account';
 import type { StatsPeriod } from '@/shared/api';
 import { isSupportedTimeZone, type LocalDate } from '@/shared/time';
+import { useLoadStatus, type LoadStatus } from '@/shared/use-load-status';
 
 import { getPeriodRange, shiftRange, type PeriodRange } from './period';
 import { findEarliestDate, summarizePeriod, type PeriodSummary } from './summary';
@@ -60,16 +60,6 @@ export function useRangeNavigation(): RangeNavigation {
       setPastRange(nextRange.end <= today ? nextRange : null);
     },
   };
-}
-
-export type LoadStatus = 'ready' | 'loading' | 'offline' | 'failed';
-
-/** A failure holds until a request succeeds, so a periodic retry never shows the skeleton again. */
-export function useLoadStatus(hasData: boolean, query: UseQueryResult): LoadStatus {
-  const isOffline = useIsOffline();
-  if (hasData) return 'ready';
-  if (isOffline) return 'offline';
-  return query.errorUpdatedAt > query.dataUpdatedAt ? 'failed' : 'loading';
 }
 
 export interface DayDetail {

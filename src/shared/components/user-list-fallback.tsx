@@ -2,10 +2,9 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useIsOffline } from '@/shared/account';
-import { describeError } from '@/shared/api';
 import { useLocalization } from '@/shared/i18n';
 import { radius, spacing } from '@/shared/theme';
+import { useLoadStatus } from '@/shared/use-load-status';
 
 import { ErrorState } from './empty-state';
 import { RowGroup } from './row-group';
@@ -16,11 +15,10 @@ const NAME_WIDTHS = ['46%', '62%', '38%', '54%', '42%'] as const;
 /** Stands in for a list of people while `query` has no data to show: its error, or a skeleton. */
 export function UserListFallback({ query }: { query: UseQueryResult }): ReactElement {
   const { t } = useLocalization();
-  // A refetch clears `query.error`, so the offline state keeps the skeleton from reappearing.
-  const isOffline = useIsOffline();
+  const status = useLoadStatus(false, query);
 
-  if (isOffline || query.error) {
-    const message = isOffline ? t('errors.unreachable') : describeError(query.error, t);
+  if (status !== 'loading') {
+    const message = t(status === 'offline' ? 'errors.unreachable' : 'errors.unavailable');
     return <ErrorState message={message} onRetry={() => void query.refetch()} />;
   }
   return (

@@ -3,10 +3,10 @@ import UserPlus from 'lucide-react-native/icons/user-plus';
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { useIsOffline } from '@/shared/account';
 import { Card, Text } from '@/shared/components';
 import { useLocalization } from '@/shared/i18n';
 import { spacing } from '@/shared/theme';
+import { useLoadStatus } from '@/shared/use-load-status';
 
 import { useLiveFriends, useRelations } from '../hooks';
 import { openAddFriend } from '../navigation';
@@ -17,14 +17,14 @@ import { StripPrompt } from './strip-prompt';
 export function FriendsNowCard(): ReactElement {
   const { t } = useLocalization();
   const { fontScale } = useWindowDimensions();
-  const isOffline = useIsOffline();
   const { relations, query } = useRelations();
+  const loadStatus = useLoadStatus(query.data !== undefined, query);
   const friends = useLiveFriends(relations);
   const workingCount = friends.filter(({ status }) => status.state === 'working').length;
 
   function renderBody(): ReactElement {
     if (friends.length > 0) return <FriendStrip friends={friends} />;
-    if (query.data) {
+    if (loadStatus === 'ready') {
       return (
         <StripPrompt
           illustration="friends"
@@ -34,7 +34,7 @@ export function FriendsNowCard(): ReactElement {
         />
       );
     }
-    if (!isOffline && !query.error) return <FriendStripSkeleton />;
+    if (loadStatus === 'loading') return <FriendStripSkeleton />;
     return (
       <StripPrompt
         illustration="offline"

@@ -7,8 +7,8 @@ import { ErrorState } from '@/shared/components';
 import { useLocalization } from '@/shared/i18n';
 import { spacing } from '@/shared/theme';
 import type { LocalDate } from '@/shared/time';
+import { useLoadStatus } from '@/shared/use-load-status';
 
-import { useLoadStatus } from '../hooks';
 import { selectRefreshPeriod } from '../period';
 
 interface TotalsBoundaryProps {
