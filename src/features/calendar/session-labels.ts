@@ -14,8 +14,7 @@ export function createSessionLabels(
 ): SessionLabels {
   return {
     time: formatTime(Date.parse(startedAt), timeZone),
-    mode:
-      mode === 'pomodoro' ? t('calendar.pomodoro') : (presetName ?? t('calendar.customSession')),
+    mode: mode === 'pomodoro' ? t('presets.pomodoro') : (presetName ?? t('calendar.customSession')),
     duration: formatDuration(focusSec),
   };
 }

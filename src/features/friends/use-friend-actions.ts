@@ -8,9 +8,9 @@ import { useLocalization } from '@/shared/i18n';
 import type { FriendCommand, Relation } from './friend-lists';
 import { useFriendService } from './hooks';
 
-export type ActionTarget = Pick<Relation, 'user' | 'friendshipId'>;
+type ActionTarget = Pick<Relation, 'user' | 'friendshipId'>;
 
-export interface FriendActions {
+interface FriendActions {
   sendRequest(user: PublicUser): void;
   applyAction(action: FriendAction, target: ActionTarget): void;
 }

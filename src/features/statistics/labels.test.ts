@@ -1,6 +1,6 @@
 import { getLocalization } from '@/shared/i18n';
 
-import { createBarLabels, formatRangeTitle } from './labels';
+import { createBarLabels, formatCompactDuration, formatRangeTitle } from './labels';
 import { getPeriodRange } from './period';
 
 test.each([
@@ -31,4 +31,15 @@ test.each([
   const bucket = { localDate: '2027-01-13', focusSec };
 
   expect(createBarLabels(period, bucket, 0, getLocalization('en')).value).toBe(expectedValue);
+});
+
+test.each([
+  [0, '0 min'],
+  [1500, '25 min'],
+  [5400, '1h 30m'],
+  [7200, '2h'],
+  [7259, '2h'],
+  [7260, '2h 01m'],
+])('the compact duration of %i s is "%s"', (durationSec, expectedText) => {
+  expect(formatCompactDuration(durationSec, getLocalization('en'))).toBe(expectedText);
 });

@@ -33,6 +33,15 @@ export function formatHour(hour: number): string {
   return `${padTwoDigits(hour)}:00`;
 }
 
+/** `formatDuration` without a trailing `00m`, for captions: `2h`, `1h 30m`. */
+export function formatCompactDuration(
+  durationSec: number,
+  { t, formatDuration, formatNumber }: Localization,
+): string {
+  if (durationSec < HOUR_SEC || durationSec % HOUR_SEC >= 60) return formatDuration(durationSec);
+  return t('units.compactHours', { hours: formatNumber(Math.floor(durationSec / HOUR_SEC)) });
+}
+
 /** `Saturday, Jan 16`, or `January 16, 2025` in another year than that of `today`. */
 export function formatDayTitle(
   localDate: LocalDate,

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useDailyTotals } from '@/features/history';
 import {
@@ -20,6 +20,9 @@ import { listWeeks, selectInitialDate } from '../month-grid';
 import { DayCell } from './day-cell';
 import { ShadeLegend } from './shade-legend';
 
+/** Below this window width, the card spans the window so that each day stays 44 points wide. */
+const MIN_WIDTH_FOR_INSET_CARD = 360;
+
 interface MonthCardProps {
   month: PeriodRange;
   selectedDate: LocalDate;
@@ -33,13 +36,14 @@ export function MonthCard({ month, selectedDate, onSelect }: MonthCardProps): Re
   const totals = useDailyTotals();
   const goalSec = useGoalSec();
   const earliestDate = useEarliestDate();
+  const isEdgeToEdge = useWindowDimensions().width < MIN_WIDTH_FOR_INSET_CARD;
 
   function moveMonth(offset: number): void {
     onSelect(selectInitialDate(shiftRange(month, offset), totals, today));
   }
 
   return (
-    <Card>
+    <Card style={isEdgeToEdge && styles.edgeToEdge}>
       <PeriodNavigator
         title={formatDate(month.start, 'monthAndYear')}
         previousLabel={t('calendar.previousMonth')}
@@ -87,7 +91,14 @@ export function MonthCard({ month, selectedDate, onSelect }: MonthCardProps): Re
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', marginHorizontal: -spacing.xs },
+  edgeToEdge: {
+    marginHorizontal: -spacing.lg,
+    paddingHorizontal: spacing.md,
+    borderLeftWidth: 0,
+    borderRightWidth: 0,
+    borderRadius: 0,
+  },
+  row: { flexDirection: 'row', marginHorizontal: -6 },
   weekdays: { marginBottom: spacing.xs },
   cell: { flex: 1 },
 });

@@ -6,14 +6,16 @@ import { StyleSheet, View } from 'react-native';
 import { Button, Card, Illustration, Text } from '@/shared/components';
 import { useLocalization } from '@/shared/i18n';
 import { spacing } from '@/shared/theme';
+import { useIsLargeText } from '@/shared/use-is-large-text';
 
 /** The empty state. It is compact, so that it fits between the month and the tab bar. */
 export function NoHistoryCard(): ReactElement {
   const { t } = useLocalization();
+  const isLargeText = useIsLargeText();
   return (
     <Card style={styles.card}>
       <View style={styles.summary}>
-        <Illustration name="calendar" width={92} />
+        {!isLargeText && <Illustration name="calendar" width={92} />}
         <View style={styles.text}>
           <Text role="heading" variant="bodyStrong">
             {t('statistics.emptyTitle')}

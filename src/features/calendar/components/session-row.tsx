@@ -1,17 +1,16 @@
 import Trash from 'lucide-react-native/icons/trash-2';
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { ListedSession } from '@/features/history';
 import { IconButton, Pill, Text } from '@/shared/components';
 import { useLocalization } from '@/shared/i18n';
 import { spacing } from '@/shared/theme';
+import { useIsLargeText } from '@/shared/use-is-large-text';
 
 import { createSessionLabels } from '../session-labels';
 
 export const SESSION_ROW_HEIGHT = 56;
-
-const MAX_FONT_SCALE_FOR_ONE_LINE = 1.3;
 
 interface SessionRowProps {
   session: ListedSession;
@@ -22,7 +21,7 @@ export function SessionRow({ session, onDelete }: SessionRowProps): ReactElement
   const localization = useLocalization();
   const { t } = localization;
   const { time, mode, duration } = createSessionLabels(session, localization);
-  const isInline = useWindowDimensions().fontScale <= MAX_FONT_SCALE_FOR_ONE_LINE;
+  const isInline = !useIsLargeText();
   const labelParts = [time, mode, duration, ...(session.isPending ? [t('common.pending')] : [])];
 
   return (

@@ -31,6 +31,7 @@ export function RelationRow({ relation, onAction, onOpenOptions }: RelationRowPr
   const name = user.displayName;
   const status = 'status' in relation ? relation.status : undefined;
   const statusTone = status && STATUS_TONES[status.state];
+  const hasOptions = listName === 'friends' || listName === 'incoming';
   const nowMs = useNowMs(listName === 'incoming');
 
   function getSubtitle(): string {
@@ -39,20 +40,8 @@ export function RelationRow({ relation, onAction, onOpenOptions }: RelationRowPr
     return `@${user.username} · ${formatAge(nowMs - Date.parse(updatedAt))}`;
   }
 
-  function renderControl(): ReactElement {
-    if (listName === 'friends' || listName === 'incoming') {
-      return (
-        <IconButton
-          icon={Ellipsis}
-          label={t('friends.optionsLabel', { name })}
-          variant="plain"
-          color="textSecondary"
-          onPress={onOpenOptions}
-          style={styles.options}
-        />
-      );
-    }
-    const { action, text, label } = UNDO_BUTTONS[listName];
+  function renderUndoButton(undoListName: keyof typeof UNDO_BUTTONS): ReactElement {
+    const { action, text, label } = UNDO_BUTTONS[undoListName];
     return (
       <Button
         label={t(`friends.${text}`)}
@@ -66,20 +55,35 @@ export function RelationRow({ relation, onAction, onOpenOptions }: RelationRowPr
 
   return (
     <>
-      <Row
-        title={name}
-        subtitle={getSubtitle()}
-        subtitleColor={statusTone}
-        leading={<Avatar user={user} statusTone={statusTone} />}
-        trailing={
-          <View style={styles.trailing}>
-            {isPending(relation) && (
-              <Pill label={t('common.pending')} tone="warning" size="small" />
-            )}
-            {renderControl()}
-          </View>
-        }
-      />
+      <View style={styles.line}>
+        <View style={styles.person}>
+          <Row
+            title={name}
+            subtitle={getSubtitle()}
+            subtitleColor={statusTone}
+            leading={<Avatar user={user} statusTone={statusTone} />}
+            trailing={
+              <>
+                {isPending(relation) && (
+                  <Pill label={t('common.pending')} tone="warning" size="small" />
+                )}
+                {!hasOptions && renderUndoButton(listName)}
+              </>
+            }
+          />
+        </View>
+        {/* Outside `Row`, which would wrap it to a line of its own with large text. */}
+        {hasOptions && (
+          <IconButton
+            icon={Ellipsis}
+            label={t('friends.optionsLabel', { name })}
+            variant="plain"
+            color="textSecondary"
+            onPress={onOpenOptions}
+            style={styles.options}
+          />
+        )}
+      </View>
       {listName === 'incoming' && (
         <RequestButtons name={name} onAnswer={onAction} style={styles.requestButtons} />
       )}
@@ -88,7 +92,8 @@ export function RelationRow({ relation, onAction, onOpenOptions }: RelationRowPr
 }
 
 const styles = StyleSheet.create({
-  trailing: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  options: { marginHorizontal: -spacing.sm },
+  line: { flexDirection: 'row', alignItems: 'center' },
+  person: { flex: 1 },
+  options: { marginRight: -spacing.sm },
   requestButtons: { paddingBottom: spacing.md },
 });

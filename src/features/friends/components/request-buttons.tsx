@@ -4,6 +4,7 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { Button } from '@/shared/components';
 import { useLocalization } from '@/shared/i18n';
 import { spacing } from '@/shared/theme';
+import { useIsLargeText } from '@/shared/use-is-large-text';
 
 const ANSWERS = ['accept', 'decline'] as const;
 
@@ -16,8 +17,9 @@ interface RequestButtonsProps {
 
 export function RequestButtons({ name, onAnswer, style }: RequestButtonsProps): ReactElement {
   const { t } = useLocalization();
+  const isInline = !useIsLargeText();
   return (
-    <View style={[styles.buttons, style]}>
+    <View style={[styles.buttons, isInline && styles.inlineButtons, style]}>
       {ANSWERS.map((answer) => (
         <Button
           key={answer}
@@ -26,7 +28,7 @@ export function RequestButtons({ name, onAnswer, style }: RequestButtonsProps): 
           variant={answer === 'accept' ? 'primary' : 'secondary'}
           size="medium"
           onPress={() => onAnswer(answer)}
-          style={styles.button}
+          style={isInline && styles.inlineButton}
         />
       ))}
     </View>
@@ -34,6 +36,7 @@ export function RequestButtons({ name, onAnswer, style }: RequestButtonsProps): 
 }
 
 const styles = StyleSheet.create({
-  buttons: { flexDirection: 'row', gap: spacing.sm },
-  button: { flex: 1 },
+  buttons: { gap: spacing.sm },
+  inlineButtons: { flexDirection: 'row' },
+  inlineButton: { flex: 1 },
 });

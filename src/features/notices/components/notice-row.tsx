@@ -51,7 +51,7 @@ export function NoticeRow({
         <View style={styles.text}>
           <Text variant={isNew ? 'bodyStrong' : 'body'}>{t(`notices.${type}`, { name })}</Text>
           <View style={styles.details}>
-            <Text variant="caption" color="textSecondary">
+            <Text variant="caption" color="textSecondary" style={styles.sender}>
               {`@${fromUser.username} · ${formatAge(nowMs - Date.parse(createdAt))}`}
             </Text>
             {isNew && <Pill label={t('notices.new')} tone="work" size="small" />}
@@ -85,6 +85,7 @@ const useStyles = createThemedStyles(({ colors, radius, spacing }) => ({
     borderRadius: radius.capsule,
   },
   text: { flex: 1, gap: 2 },
+  sender: { maxWidth: '100%' },
   details: {
     flexDirection: 'row',
     flexWrap: 'wrap',

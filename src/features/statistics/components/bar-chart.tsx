@@ -27,12 +27,12 @@ interface BarChartProps {
   buckets: Bucket[];
   /** Draws the goal line. */
   goalSec?: number;
-  /** Shown over the plot when every bucket is empty. */
-  emptyText: string;
+  /** Whether the buckets include today. It selects the text of an empty chart. */
+  isCurrent: boolean;
 }
 
 /** The selection starts on the best bar and survives new data. A new `key` resets it. */
-export function BarChart({ period, buckets, goalSec, emptyText }: BarChartProps): ReactElement {
+export function BarChart({ period, buckets, goalSec, isCurrent }: BarChartProps): ReactElement {
   const localization = useLocalization();
   const { haptics } = useAdapters();
   const styles = useStyles();
@@ -83,7 +83,7 @@ export function BarChart({ period, buckets, goalSec, emptyText }: BarChartProps)
                 maxFontSizeMultiplier={MAX_CHART_FONT_SCALE}
                 style={styles.emptyText}
               >
-                {emptyText}
+                {localization.t(isCurrent ? 'statistics.emptyTitle' : 'statistics.emptyPast')}
               </Text>
             </View>
           )}

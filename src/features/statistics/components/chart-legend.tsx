@@ -8,6 +8,7 @@ import { useLocalization } from '@/shared/i18n';
 import { createThemedStyles, useTheme } from '@/shared/theme';
 
 import { BUCKET_UNITS } from '../buckets';
+import { formatCompactDuration } from '../labels';
 import { GOAL_LINE_STROKE, LEGEND_ROW_HEIGHT } from './chart-layout';
 
 interface ChartLegendProps {
@@ -16,7 +17,8 @@ interface ChartLegendProps {
 }
 
 export function ChartLegend({ period, goalSec }: ChartLegendProps): ReactElement {
-  const { t, formatDuration } = useLocalization();
+  const localization = useLocalization();
+  const { t } = localization;
   const { colors } = useTheme();
   const styles = useStyles();
 
@@ -34,7 +36,7 @@ export function ChartLegend({ period, goalSec }: ChartLegendProps): ReactElement
             <Line x2={20} y1={1} y2={1} {...GOAL_LINE_STROKE} stroke={colors.success} />
           </Svg>
           <Text variant="micro" color="textSecondary">
-            {t('statistics.goalLegend', { duration: formatDuration(goalSec) })}
+            {t('statistics.goalLegend', { duration: formatCompactDuration(goalSec, localization) })}
           </Text>
         </View>
       )}

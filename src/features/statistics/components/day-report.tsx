@@ -33,13 +33,12 @@ export function DayReport({ navigation }: { navigation: RangeNavigation }): Reac
   const hasFigures = hasChart && !hasFailed;
   const bestHour = hasFigures ? findBestIndex(buckets) : null;
   const goalPercent = formatNumber(Math.floor((summary.totalSec * 100) / goalSec));
-  const emptyText = t(isCurrent ? 'statistics.emptyTitle' : 'statistics.emptyPast');
 
   return (
     <>
       <SummaryCard navigation={navigation} summary={summary}>
         {hasChart && (
-          <BarChart key={range.start} period="day" buckets={buckets} emptyText={emptyText} />
+          <BarChart key={range.start} period="day" buckets={buckets} isCurrent={isCurrent} />
         )}
         {!hasChart && status === 'loading' && (
           <View accessible role="progressbar" aria-label={t('common.loading')}>

@@ -39,7 +39,7 @@ export function RangeReport({ navigation }: { navigation: RangeNavigation }): Re
           period={range.period}
           buckets={buckets}
           goalSec={unit === 'day' ? goalSec : undefined}
-          emptyText={t(isCurrent ? 'statistics.emptyTitle' : 'statistics.emptyPast')}
+          isCurrent={isCurrent}
         />
       </SummaryCard>
       <TileGrid>

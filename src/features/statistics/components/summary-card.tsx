@@ -7,7 +7,7 @@ import { useLocalization } from '@/shared/i18n';
 import { spacing } from '@/shared/theme';
 
 import type { RangeNavigation } from '../hooks';
-import { formatRangeTitle } from '../labels';
+import { formatCompactDuration, formatRangeTitle } from '../labels';
 import type { PeriodSummary } from '../summary';
 import { ChangePill } from './change-pill';
 
@@ -30,7 +30,7 @@ export function SummaryCard({ navigation, summary, children }: SummaryCardProps)
   const isStacked = width / fontScale < MIN_WIDTH_FOR_TWO_COLUMNS;
   const total = formatDuration(summary.totalSec);
   const comparison = t('statistics.comparison', {
-    duration: formatDuration(summary.previousTotalSec),
+    duration: formatCompactDuration(summary.previousTotalSec, localization),
     period: t(`statistics.${range.period}${isCurrent ? 'Last' : 'Before'}`),
   });
 
@@ -68,7 +68,7 @@ export function SummaryCard({ navigation, summary, children }: SummaryCardProps)
 
 const styles = StyleSheet.create({
   figures: { gap: spacing.xs, marginBottom: spacing.sm },
-  columns: { flexDirection: 'row', columnGap: spacing.sm, minHeight: 68 },
+  columns: { flexDirection: 'row', columnGap: spacing.lg, minHeight: 68 },
   changeColumn: { flex: 1, alignItems: 'flex-end', gap: spacing.xs, paddingTop: 2 },
   changeRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
 });
