@@ -1,4 +1,4 @@
-export type { DailyTotals } from './daily-totals';
+export { getCommandDate, type DailyTotals } from './daily-totals';
 export { measureSessionsSec, type ListedSession } from './day-sessions';
 export { HistoryService } from './history-service';
 export * from './hooks';

@@ -1,6 +1,8 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useMemo } from 'react';
+import { useStore } from 'zustand';
 
+import { getCommandDate, useHistory } from '@/features/history';
 import { useOutboxEntries, useToday } from '@/shared/account';
 import type { LeaderboardEntry, LeaderboardPeriod } from '@/shared/api';
 import { createRequiredContext } from '@/shared/create-required-context';
@@ -30,4 +32,14 @@ export function useLeaderboard(period: LeaderboardPeriod): CurrentLeaderboard {
     [stored, outboxEntries],
   );
   return { entries, query };
+}
+
+/** The change to the user's total for `period` that the outbox still holds. It can be negative. */
+export function usePendingSec(period: LeaderboardPeriod): number {
+  const periodStart = getPeriodStart(period, useToday().localDate);
+  return useStore(useHistory().store, ({ outstandingCommands }) =>
+    outstandingCommands
+      .filter((command) => getCommandDate(command) >= periodStart)
+      .reduce((sumSec, { deltaSec }) => sumSec + deltaSec, 0),
+  );
 }

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { addFriend, renderLoadedApp } from '../../../dev/testing/friend-helpers';
+import { logPendingBlock } from '../../../dev/testing/history-helpers';
 import { pressAndSettle } from '../../../dev/testing/press-and-settle';
 import {
   advanceTime,
@@ -57,6 +58,48 @@ test('with everyone at zero, no one has a lead', async () => {
   expect(screen.getByText('No one has focused today')).toBeVisible();
   expectEntry('Rank 2, Defne (you), 0.0 h');
   expect(screen.queryByText(/behind|ahead|Tied/)).toBeNull();
+});
+
+describe('with a session that the server lacks', () => {
+  async function openWithPendingBlock(minutesByName: Record<string, number>) {
+    const device = createRankedDevice(minutesByName);
+    (await openLeaderboard(device)).kill();
+    await logPendingBlock(device);
+    await openLeaderboard(device);
+    return device;
+  }
+
+  test('the pending time replaces the gap until it syncs', async () => {
+    const device = await openWithPendingBlock({ Ece: 40, Defne: 30 });
+    expect(screen.getAllByText('+25 min after sync')[0]).toBeVisible();
+    expect(screen.queryByText(/behind/)).toBeNull();
+
+    device.adapters.http.setMode('online');
+    await pressAndSettle('Retry');
+
+    expect(screen.queryByText(/after sync/)).toBeNull();
+    expect(screen.getAllByText('15 min ahead of Ece')[0]).toBeVisible();
+  });
+
+  test('it does not say that no one has focused', async () => {
+    await openWithPendingBlock({ Ece: 0 });
+
+    expectEntry('Rank 1, Defne (you), 0.0 h');
+    expect(screen.queryByText('No one has focused today')).toBeNull();
+  });
+
+  test('a pending session of an earlier period is left out', async () => {
+    const device = createRankedDevice({ Ece: 40 });
+    await logPendingBlock(device);
+    skipTime(DAY_MS);
+    device.adapters.http.setMode('online');
+    device.adapters.http.injectFault('POST /sessions', { status: 503 }, Infinity);
+
+    await openLeaderboard(device);
+
+    expect(screen.getByText('No one has focused today')).toBeVisible();
+    expect(screen.queryByText(/after sync/)).toBeNull();
+  });
 });
 
 test('Turkish uses a decimal comma', async () => {

@@ -21,17 +21,26 @@ export function describeGap(
   { t, formatDuration }: Localization,
 ): string | undefined {
   const isLeader = ownEntry.rank === 1;
-  const rival = entries.find(({ rank }) => rank === (isLeader ? 2 : ownEntry.rank - 1));
-  if (!rival || rival.focusSec + ownEntry.focusSec === 0) return undefined;
+  const neighbor = entries.find(({ rank }) => rank === (isLeader ? 2 : ownEntry.rank - 1));
+  if (!neighbor || neighbor.focusSec + ownEntry.focusSec === 0) return undefined;
 
-  const name = rival.user.displayName;
-  const gapSec = Math.abs(rival.focusSec - ownEntry.focusSec);
+  const name = neighbor.user.displayName;
+  const gapSec = Math.abs(neighbor.focusSec - ownEntry.focusSec);
   if (gapSec === 0) return t('leaderboard.tied', { name });
   const duration = formatDuration(gapSec);
   return t(isLeader ? 'leaderboard.ahead' : 'leaderboard.behind', { name, duration });
 }
 
-export interface EntryText {
+/** `+25 min after sync`, for a `pendingSec` that the server's figures do not include yet. */
+export function describePendingTime(
+  pendingSec: number,
+  { t, formatDuration }: Localization,
+): string {
+  const sign = pendingSec > 0 ? '+' : '−';
+  return t('leaderboard.pending', { change: sign + formatDuration(Math.abs(pendingSec)) });
+}
+
+interface EntryText {
   name: string;
   hours: string;
   accessibilityLabel: string;

@@ -1,32 +1,40 @@
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 
 import type { LeaderboardEntry } from '@/shared/api';
 import { PressableScale, useTabBarInset } from '@/shared/components';
 import { useLocalization } from '@/shared/i18n';
 import { createThemedStyles } from '@/shared/theme';
+import { useIsLargeText } from '@/shared/use-is-large-text';
 
+import { describeEntry } from '../standings';
 import { RankRow } from './rank-row';
 import type { Edge } from './use-overflow-edge';
 
 interface PinnedRankRowProps {
   entry: LeaderboardEntry;
-  gapText: string | undefined;
+  caption: string | undefined;
   edge: Edge;
   onPress(): void;
 }
 
 /** The user's row, floating at `edge` of the list while the real one is out of view. */
-export function PinnedRankRow({ entry, gapText, edge, onPress }: PinnedRankRowProps): ReactElement {
-  const { t } = useLocalization();
+export function PinnedRankRow({ entry, caption, edge, onPress }: PinnedRankRowProps): ReactElement {
+  const localization = useLocalization();
   const styles = useStyles();
   const bottom = useTabBarInset();
+  // With large text, a caption would make it cover most of the list.
+  const isLargeText = useIsLargeText();
   return (
     <PressableScale
-      accessibilityHint={t('leaderboard.scrollToOwnRank')}
+      aria-label={describeEntry(entry, true, localization).accessibilityLabel}
+      accessibilityHint={localization.t('leaderboard.scrollToOwnRank')}
       onPress={() => onPress()}
       style={[styles.pinned, edge === 'top' ? styles.top : { bottom }]}
     >
-      <RankRow entry={entry} isOwn gapText={gapText} />
+      <View aria-hidden>
+        <RankRow entry={entry} isOwn caption={isLargeText ? undefined : caption} />
+      </View>
     </PressableScale>
   );
 }

@@ -16,11 +16,11 @@ export const PODIUM_SIZE = RANKS_LEFT_TO_RIGHT.length;
 interface PodiumProps {
   entries: LeaderboardEntry[];
   ownEntry: LeaderboardEntry | undefined;
-  gapText: string | undefined;
+  caption: string | undefined;
   onAddFriend(): void;
 }
 
-export function Podium({ entries, ownEntry, gapText, onAddFriend }: PodiumProps): ReactElement {
+export function Podium({ entries, ownEntry, caption, onAddFriend }: PodiumProps): ReactElement {
   const { t } = useLocalization();
   const { colors } = useTheme();
   const styles = useStyles();
@@ -50,9 +50,9 @@ export function Podium({ entries, ownEntry, gapText, onAddFriend }: PodiumProps)
           </View>
         ))}
       </View>
-      {gapText !== undefined && (
+      {caption !== undefined && (
         <Text variant="captionStrong" color="work" align="center">
-          {gapText}
+          {caption}
         </Text>
       )}
     </Card>

@@ -5,24 +5,32 @@ import type { LeaderboardEntry } from '@/shared/api';
 import { Avatar, Text } from '@/shared/components';
 import { useLocalization } from '@/shared/i18n';
 import { createThemedStyles } from '@/shared/theme';
+import { useIsLargeText } from '@/shared/use-is-large-text';
 
 import { describeEntry } from '../standings';
 
 interface RankRowProps {
   entry: LeaderboardEntry;
   isOwn: boolean;
-  gapText: string | undefined;
+  /** The line under the user's own name. */
+  caption?: string;
 }
 
-export function RankRow({ entry, isOwn, gapText }: RankRowProps): ReactElement {
+export function RankRow({ entry, isOwn, caption }: RankRowProps): ReactElement {
   const styles = useStyles();
   const { name, hours, accessibilityLabel } = describeEntry(entry, isOwn, useLocalization());
+  const isLargeText = useIsLargeText();
+  const hoursText = (
+    <Text variant="bodyStrong" isTabular>
+      {hours}
+    </Text>
+  );
 
   return (
     <View
       accessible
       aria-label={accessibilityLabel}
-      accessibilityHint={gapText}
+      accessibilityHint={caption}
       style={[styles.row, isOwn && styles.own]}
     >
       <Text
@@ -37,18 +45,20 @@ export function RankRow({ entry, isOwn, gapText }: RankRowProps): ReactElement {
       </Text>
       <Avatar user={entry.user} size={40} />
       <View style={styles.name}>
-        <Text variant={isOwn ? 'bodyStrong' : 'label'} numberOfLines={gapText ? 1 : 2}>
+        <Text
+          variant={isOwn ? 'bodyStrong' : 'label'}
+          numberOfLines={isOwn && !isLargeText ? 1 : 2}
+        >
           {name}
         </Text>
-        {gapText !== undefined && (
-          <Text variant="caption" color="textSecondary" numberOfLines={1}>
-            {gapText}
+        {isLargeText && hoursText}
+        {caption !== undefined && (
+          <Text variant="caption" color="textSecondary" numberOfLines={2}>
+            {caption}
           </Text>
         )}
       </View>
-      <Text variant="bodyStrong" isTabular maxFontSizeMultiplier={1.4}>
-        {hours}
-      </Text>
+      {!isLargeText && hoursText}
     </View>
   );
 }

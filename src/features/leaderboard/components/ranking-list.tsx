@@ -8,7 +8,8 @@ import { CardSegment, EmptyState, ScreenList } from '@/shared/components';
 import { useLocalization } from '@/shared/i18n';
 import { spacing } from '@/shared/theme';
 
-import { describeGap } from '../standings';
+import { usePendingSec } from '../hooks';
+import { describeGap, describePendingTime } from '../standings';
 import { PinnedRankRow } from './pinned-rank-row';
 import { Podium, PODIUM_SIZE } from './podium';
 import { RankRow } from './rank-row';
@@ -34,6 +35,7 @@ export function RankingList({
   const localization = useLocalization();
   const { t } = localization;
   const { userId } = useAccountScope();
+  const pendingSec = usePendingSec(period);
   const listRef = useRef<FlashListRef<ListItem>>(null);
 
   const hasFriends = entries.length > 1;
@@ -41,7 +43,12 @@ export function RankingList({
   const rows = hasPodium ? entries.slice(PODIUM_SIZE) : entries;
   const items: ListItem[] = hasPodium ? ['podium', ...rows] : rows;
   const ownEntry = entries.find(({ user }) => user.id === userId);
-  const gapText = ownEntry && describeGap(entries, ownEntry, localization);
+  const hasNoFocusTime = hasFriends && !hasPodium && pendingSec <= 0;
+  // The gap is out of date while the server lacks some of the user's time.
+  const caption =
+    pendingSec === 0
+      ? ownEntry && describeGap(entries, ownEntry, localization)
+      : describePendingTime(pendingSec, localization);
   // A user who has no row is on the podium, which is item 0.
   const ownIndex = ownEntry ? Math.max(0, items.indexOf(ownEntry)) : 0;
   const { edge, updateEdge } = useOverflowEdge(listRef, ownIndex);
@@ -52,7 +59,7 @@ export function RankingList({
         <Podium
           entries={entries}
           ownEntry={ownEntry}
-          gapText={ownIndex === 0 ? gapText : undefined}
+          caption={ownIndex === 0 ? caption : undefined}
           onAddFriend={onAddFriend}
         />
       );
@@ -65,7 +72,7 @@ export function RankingList({
         hasSeparator={false}
         style={styles.segment}
       >
-        <RankRow entry={item} isOwn={isOwn} gapText={isOwn ? gapText : undefined} />
+        <RankRow entry={item} isOwn={isOwn} caption={isOwn ? caption : undefined} />
       </CardSegment>
     );
   }
@@ -86,7 +93,7 @@ export function RankingList({
         renderItem={renderItem}
         keyExtractor={(item) => (item === 'podium' ? item : item.user.id)}
         getItemType={(item) => (item === 'podium' ? item : 'row')}
-        ListHeaderComponent={hasFriends && !hasPodium ? noFocusState : null}
+        ListHeaderComponent={hasNoFocusTime ? noFocusState : null}
         ListFooterComponent={hasFriends ? null : noFriendsState}
         onRefresh={onRefresh}
         onScroll={updateEdge}
@@ -95,7 +102,7 @@ export function RankingList({
       {ownEntry && edge && (
         <PinnedRankRow
           entry={ownEntry}
-          gapText={gapText}
+          caption={caption}
           edge={edge}
           onPress={() =>
             void listRef.current?.scrollToIndex({
