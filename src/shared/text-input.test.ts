@@ -63,3 +63,17 @@ describe('createNameSchema', () => {
     expect(getErrorMessage(schema, text)).toBe('errors.control_character');
   });
 });
+
+describe('invisible characters', () => {
+  it('are dropped from a pasted email', () => {
+    expect(v.parse(emailSchema, '\u202Ainfo@example.com\u200B')).toBe('info@example.com');
+  });
+
+  it('are dropped from a pasted username', () => {
+    expect(v.parse(usernameSchema, '\u200E@ilker')).toBe('ilker');
+  });
+
+  it('do not make a name by themselves', () => {
+    expect(v.is(createNameSchema(2, 30, 'profile.displayNameLength'), '\u200B\u200B')).toBe(false);
+  });
+});

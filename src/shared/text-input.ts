@@ -9,8 +9,14 @@ function toAsciiLowerCase(text: string): string {
   return text.replace(/[A-Z]/g, (letter) => letter.toLowerCase());
 }
 
+/** Drops zero-width spaces and direction marks, which copied text can carry. */
+function removeFormatCharacters(text: string): string {
+  return text.replace(/\p{Cf}/gu, '');
+}
+
 export const emailSchema = v.pipe(
   v.string(),
+  v.transform(removeFormatCharacters),
   v.trim(),
   v.transform(toAsciiLowerCase),
   v.maxLength(254, 'errors.invalid_email' satisfies MessageKey),
@@ -19,6 +25,7 @@ export const emailSchema = v.pipe(
 
 export const usernameSchema = v.pipe(
   v.string(),
+  v.transform(removeFormatCharacters),
   v.trim(),
   v.transform((text) => toAsciiLowerCase(text).replace(/^@/, '')),
   v.regex(/^[a-z0-9_]{3,20}$/, 'errors.invalid_username' satisfies MessageKey),
@@ -35,6 +42,7 @@ export function createNameSchema(
     v.trim(),
     v.normalize('NFC'),
     v.check((name) => !/\p{Cc}/u.test(name), 'errors.control_character' satisfies MessageKey),
+    v.check((name) => removeFormatCharacters(name).trim() !== '', lengthMessage),
     v.check(
       (name) => [...name].length >= minLength && [...name].length <= maxLength,
       lengthMessage,

@@ -58,7 +58,7 @@ export const errors = defineMessages({
     unsupported_image: 'JPEG, PNG ya da WebP bir fotoğraf seç.',
     damaged_image: 'Bu fotoğraf bozuk. Başka bir tane seç.',
     invalid_field: 'Değerlerden biri geçersiz.',
-    invalid_email: 'ad@example.com gibi bir e-posta adresi yaz.',
+    invalid_email: 'ad@example.com gibi bir adres yaz. Türkçe harf olmasın.',
     invalid_username: '3–20 karakter kullan: a–z, 0–9 ve _. Türkçe harf olmasın.',
     invalid_session: 'Bu seansın saatleri geçersiz.',
     clock_ahead: 'Telefonunun saati ileri. Seansın güvende, kendiliğinden eşitlenecek.',
