@@ -27,14 +27,15 @@ function isMessageIn(language: Language, text: string): boolean {
 
 /** The page's texts and accessibility labels that are an English message or a January date. */
 export async function listEnglishTexts(page: Page): Promise<string[]> {
-  const texts = await page
-    .locator('#root *')
-    .evaluateAll((elements) =>
-      elements.flatMap((element) => [
-        element.getAttribute('aria-label') ?? '',
-        ...Array.from(element.childNodes, (node) => node.nodeValue?.trim() ?? ''),
-      ]),
-    );
+  const texts = await page.locator('#root *').evaluateAll((elements) =>
+    elements.flatMap((element) => [
+      element.getAttribute('aria-label') ?? '',
+      // `Text` can split a message over nested elements.
+      Array.from(element.childNodes).some((node) => node.nodeValue)
+        ? element.textContent.trim()
+        : '',
+    ]),
+  );
   return texts.filter(
     (text) => ENGLISH_DATE_WORD.test(text) || (isMessageIn('en', text) && !isMessageIn('tr', text)),
   );
