@@ -5,6 +5,7 @@ import { pressAndSettle } from '../../../dev/testing/press-and-settle';
 import {
   advanceTime,
   createSignedInDevice,
+  passMinutes,
   renderApp,
   skipTime,
 } from '../../../dev/testing/render-app';
@@ -55,8 +56,7 @@ describe('the permission prompt', () => {
     await renderApp(device);
     await pressAndSettle('Start');
     await pressAndSettle('Turn on alerts');
-    skipTime(25 * 60_000);
-    await advanceTime(1000);
+    await passMinutes(25);
     expect(device.api.listSessions(device.user)).toMatchObject([{ focusSec: 1500 }]);
   });
 });

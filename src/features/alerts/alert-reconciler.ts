@@ -12,7 +12,7 @@ export class AlertReconciler {
 
   /** `loadPlan` is called at the start of each run, so a run never applies an outdated request. */
   constructor(
-    private readonly adapters: Pick<Adapters, 'notifications' | 'clock'>,
+    private readonly adapters: Pick<Adapters, 'notifications' | 'clock' | 'lifecycle'>,
     private readonly loadPlan: () => Promise<LocalAlert[]>,
   ) {}
 
@@ -25,16 +25,26 @@ export class AlertReconciler {
     return this.lastRun;
   }
 
+  /**
+   * Android can deliver an alert minutes late, and a due alert is not planned again. In the
+   * foreground, Home replaces a late timer alert.
+   */
+  private isAwaitingDelivery(alert: LocalAlert): boolean {
+    const { clock, lifecycle } = this.adapters;
+    return (
+      isAlertDue(alert, clock.getTimeMs()) && (isOncePerDate(alert) || !lifecycle.isForeground())
+    );
+  }
+
   private async applyPlan(): Promise<void> {
     this.isRunQueued = false;
-    const { notifications, clock } = this.adapters;
+    const { notifications } = this.adapters;
     const scheduledAlerts = await notifications.listScheduled();
     const plannedAlerts = await this.loadPlan();
 
     const obsoleteAlerts = scheduledAlerts
       .filter(({ id }) => !plannedAlerts.some((alert) => alert.id === id))
-      // The system is about to deliver these, and they would not be planned again.
-      .filter((alert) => !(isOncePerDate(alert) && isAlertDue(alert, clock.getTimeMs())));
+      .filter((alert) => !this.isAwaitingDelivery(alert));
     // Android still lists alerts whose alarms a force stop removed, so the first run repeats all.
     const currentAlerts = this.hasScheduledBefore ? scheduledAlerts : [];
     const missingAlerts = plannedAlerts.filter(

@@ -97,7 +97,9 @@ describe('with a block started at 10:00', () => {
     for (let skipCount = 0; skipCount < 4; skipCount += 1) await dispatchEvent('skip');
     app.kill();
     skipTime(10 * MINUTE_MS);
-    device.adapters.storage.setInterceptor(() => new Promise((done) => setTimeout(done, 2000)));
+    device.adapters.storage.setInterceptor(
+      () => new Promise((resolve) => setTimeout(resolve, 2000)),
+    );
     const startup = startServices(device);
     await advanceTime(10_000);
     app = await startup;
@@ -147,11 +149,29 @@ describe('the reconciler', () => {
     const { notifications } = device.adapters;
     const { schedule } = notifications;
     notifications.schedule = (alert) =>
-      new Promise((done) => setTimeout(done, 500)).then(() => schedule(alert));
+      new Promise((resolve) => setTimeout(resolve, 500)).then(() => schedule(alert));
     await dispatchEvent('start');
     await dispatchEvent('stop');
     await advanceTime(2000);
     expect(listSchedule()).toEqual([]);
+  });
+
+  test.each([
+    ['keeps', false, []],
+    ['cancels', true, ['workEnd']],
+  ])('%s an overdue work alert when isForeground is %s', async (_, isForeground, expectedIds) => {
+    const { notifications, lifecycle } = device.adapters;
+    await dispatchEvent('start');
+    lifecycle.setForeground(false);
+    await advanceTime(0);
+    jest.spyOn(notifications, 'listScheduled').mockResolvedValue(notifications.getScheduled());
+    const cancel = jest.spyOn(notifications, 'cancel');
+    skipTime(26 * MINUTE_MS);
+
+    lifecycle.setForeground(isForeground);
+    await updateSettings({ theme: 'dark' });
+
+    expect([...new Set(cancel.mock.calls.flat())]).toEqual(expectedIds);
   });
 
   test('an alert that failed to schedule is retried on leaving the app', async () => {
