@@ -1,14 +1,14 @@
 import type { Page } from '@playwright/test';
 
 import { buildPreset } from '../dev/testing/presets';
-import { expect, START_TIME, test } from './support';
+import { expect, pressButton, START_TIME, test } from './support';
 
 async function createPreset(page: Page, valuesByLabel: Record<string, string>) {
-  await page.getByRole('button', { name: 'Create', exact: true }).click();
+  await pressButton(page, 'Create');
   for (const [label, value] of Object.entries(valuesByLabel)) {
     await page.getByRole('textbox', { name: label, exact: true }).fill(value);
   }
-  await page.getByRole('button', { name: 'Save' }).click();
+  await pressButton(page, 'Save');
 }
 
 test('Acceptance check 2: a custom preset runs work, break, work and ends', async ({
@@ -20,16 +20,16 @@ test('Acceptance check 2: a custom preset runs work, break, work and ends', asyn
   await clock.freeze(Date.parse(START_TIME));
   const user = await server.createUser();
   const { page } = await openApp({ user });
-  await page.getByRole('button', { name: 'Mode: Pomodoro' }).click();
-  await page.getByRole('button', { name: 'Manage custom sessions' }).click();
+  await pressButton(page, 'Mode: Pomodoro');
+  await pressButton(page, 'Manage custom sessions');
   await expect(page.getByText('No custom sessions yet')).toBeVisible();
   await createPreset(page, { Name: 'Thesis', Work: '50', Break: '10', Rounds: '2' });
   await expect(page).toHaveURL('/presets');
-  await page.getByRole('button', { name: 'Back' }).click();
-  await page.getByRole('button', { name: 'Mode: Pomodoro' }).click();
+  await pressButton(page, 'Back');
+  await pressButton(page, 'Mode: Pomodoro');
   await page.getByRole('radio', { name: 'Thesis' }).click();
 
-  await page.getByRole('button', { name: 'Start' }).click();
+  await pressButton(page, 'Start');
   for (const [phaseName, minutes] of [
     ['Focus', 50],
     ['Short break', 10],
@@ -41,7 +41,7 @@ test('Acceptance check 2: a custom preset runs work, break, work and ends', asyn
   }
 
   await expect(page.getByRole('group', { name: 'Focus time: 1h 40m' })).toBeVisible();
-  await page.getByRole('button', { name: 'Done' }).click();
+  await pressButton(page, 'Done');
   await expect(page.getByText('Ready to focus')).toBeVisible();
   const { presets } = await server.send<{ presets: { id: string }[] }>(user, 'GET /presets');
   const expectedSession = { focusSec: 3000, mode: 'custom', presetId: presets[0]!.id };

@@ -4,7 +4,7 @@ import type { Page } from '@playwright/test';
 
 import type { User } from '@/shared/api/types';
 
-import { createUsername, expect, test } from './support';
+import { createUsername, expect, pressButton, test } from './support';
 import { NON_IMAGE_FILE, pickPhoto, SAMPLE_PHOTO_PATH } from './support/pick-photo';
 
 /** The decoded width of the avatar in Edit profile; 0 until it has loaded. */
@@ -22,7 +22,7 @@ test('Profile setup creates the profile with its avatar', async ({ server, openA
   await page.getByRole('textbox', { name: 'Display name' }).fill('İlker');
   await page.getByRole('textbox', { name: 'Username' }).fill(`@${username.toUpperCase()}`);
   await expect(page.getByRole('button', { name: 'Change photo' })).toBeEnabled();
-  await page.getByRole('button', { name: 'Continue' }).click();
+  await pressButton(page, 'Continue');
 
   await expect(page.getByRole('button', { name: 'Start', exact: true })).toBeVisible();
   await expect
@@ -37,13 +37,13 @@ test('Edit profile refuses a taken username, then saves a free one', async ({
   const [user, otherUser] = [await server.createUser(), await server.createUser()];
   const username = createUsername();
   const { page } = await openApp({ user, path: '/profile' });
-  await page.getByRole('button', { name: 'Edit profile' }).click();
+  await pressButton(page, 'Edit profile');
 
   await page.getByRole('textbox', { name: 'Username' }).fill(otherUser.username);
-  await page.getByRole('button', { name: 'Save' }).click();
+  await pressButton(page, 'Save');
   await expect(page.getByText('That username is taken.')).toBeVisible();
   await page.getByRole('textbox', { name: 'Username' }).fill(username);
-  await page.getByRole('button', { name: 'Save' }).click();
+  await pressButton(page, 'Save');
 
   await expect(page.getByRole('button', { name: 'Start', exact: true })).toBeVisible();
   expect(await server.send(user, 'GET /me')).toMatchObject({ username });
@@ -93,22 +93,20 @@ test('a block stopped by an offline sign-out uploads at the next sign-in', async
   const user = await server.createUser();
   const phone = await openApp({ user });
   const { page } = phone;
-  await page.getByRole('button', { name: 'Start', exact: true }).click();
+  await pressButton(page, 'Start');
   await phone.goOffline();
   await advanceClock({ minutes: 10 });
 
   await page.getByRole('tab', { name: 'Profile' }).click();
-  await page.getByRole('button', { name: 'Sign out' }).click();
-  await page.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click();
+  await pressButton(page, 'Sign out');
+  await pressButton(page.getByRole('dialog'), 'Sign out');
   await expect(page.getByText('1 session is still pending')).toBeVisible();
-  await page.getByRole('button', { name: 'Sign out anyway' }).click();
+  await pressButton(page, 'Sign out anyway');
   await page.getByRole('textbox', { name: 'Email' }).fill(user.email);
   await phone.goOnline();
   expect(await server.listSessions(user, '2027-01-13')).toEqual([]);
 
-  const code = await server.controls.receiveCode(user.email, () =>
-    page.getByRole('button', { name: 'Send code' }).click(),
-  );
+  const code = await server.controls.receiveCode(user.email, () => pressButton(page, 'Send code'));
   await page.getByRole('textbox', { name: 'Code' }).fill(code);
 
   await expect.poll(() => server.listSessions(user, '2027-01-13')).toHaveLength(1);
@@ -120,8 +118,8 @@ test('account deletion clears the device and frees the username', async ({ serve
   const { page } = await openApp({ user, path: '/profile' });
   await expect(page.getByLabel('Total focus: 25 min')).toBeVisible();
 
-  await page.getByRole('button', { name: 'Delete account' }).click();
-  await page.getByRole('button', { name: 'Delete my account' }).click();
+  await pressButton(page, 'Delete account');
+  await pressButton(page, 'Delete my account');
 
   await expect(page.getByText('Your account was deleted.')).toBeVisible();
   await expect.poll(() => page.evaluate(() => JSON.stringify(localStorage))).not.toContain(user.id);

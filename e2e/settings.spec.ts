@@ -1,4 +1,4 @@
-import { expect, test } from './support';
+import { expect, pressButton, test } from './support';
 import { listEnglishTexts } from './support/english-text';
 
 /** Each tab, with a text that it shows once its data has loaded. */
@@ -30,7 +30,7 @@ test('Acceptance check 12: switching to Turkish translates every tab and its dat
     await expect(page.getByText(expectedText).first()).toBeVisible();
     expect(await listEnglishTexts(page)).toEqual([]);
   }
-  await page.getByRole('button', { name: 'Ayarlar' }).click();
+  await pressButton(page, 'Ayarlar');
   await expect(page.getByText('Mola uyarıları')).toBeVisible();
   expect(await listEnglishTexts(page)).toEqual([]);
   await expect.poll(() => server.send(user, 'GET /me')).toMatchObject({ language: 'tr' });

@@ -1,4 +1,4 @@
-import { createUsername, expect, test } from './support';
+import { createUsername, expect, pressButton, test } from './support';
 
 test('a new user signs in, sets up a profile and starts the timer', async ({ server, openApp }) => {
   const username = createUsername();
@@ -6,13 +6,13 @@ test('a new user signs in, sets up a profile and starts the timer', async ({ ser
 
   await page.getByLabel('Email').fill(` ${username.toUpperCase()}@Example.com`);
   const code = await server.controls.receiveCode(`${username}@example.com`, () =>
-    page.getByRole('button', { name: 'Send code' }).click(),
+    pressButton(page, 'Send code'),
   );
   await page.getByLabel('Code', { exact: true }).fill(code);
   await page.getByLabel('Display name').fill('Çağla');
   await page.getByLabel('Username').fill(`@${username}`);
-  await page.getByRole('button', { name: 'Continue' }).click();
-  await page.getByRole('button', { name: 'Start' }).click();
+  await pressButton(page, 'Continue');
+  await pressButton(page, 'Start');
 
   await expect(page.getByRole('button', { name: 'Pause' })).toBeVisible();
   expect(await server.signIn(`${username}@example.com`)).toMatchObject({

@@ -1,12 +1,8 @@
 import type { Page } from '@playwright/test';
 
-import { expect, START_TIME, test } from './support';
+import { expect, pressButton, START_TIME, test } from './support';
 
 const TODAY = '2027-01-13';
-
-function pressButton(page: Page, name: string) {
-  return page.getByRole('button', { name, exact: true }).click();
-}
 
 async function expectPhase(page: Page, label: string, digits: string) {
   await expect(page.getByText(label, { exact: true })).toBeVisible();

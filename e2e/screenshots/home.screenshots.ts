@@ -1,10 +1,5 @@
-import type { Page } from '@playwright/test';
-
-import { defineScene, expect } from '../support';
-
-function pressButton(page: Page, name: string) {
-  return page.getByRole('button', { name, exact: true }).click();
-}
+import { buildPreset } from '../../dev/testing/presets';
+import { defineScene, expect, pressButton } from '../support';
 
 defineScene('home with friends', async ({ server, openApp, advanceClock, capture, t }) => {
   const phone = await openApp({ user: await server.signIn('defne@example.com') });
@@ -41,6 +36,27 @@ defineScene('home for a new user', async ({ server, openApp, advanceClock, captu
   await phone.goOnline();
   for (let skipCount = 0; skipCount < 4; skipCount += 1) await pressButton(page, t('timer.skip'));
   await capture(page, 'home-long-break');
+});
+
+defineScene('home with the longest preset and two banners', async (context) => {
+  const { server, openApp, advanceClock, capture, t } = context;
+  const user = await server.createUser();
+  await server.send(
+    user,
+    'POST /presets',
+    buildPreset({ workMin: 180, longEvery: 10, rounds: 20 }),
+  );
+  const phone = await openApp({ user });
+  const { page } = phone;
+  await pressButton(page, t('presets.currentMode', { name: 'Pomodoro' }));
+  await page.getByRole('radio', { name: 'Thesis' }).click();
+  await pressButton(page, t('timer.start'));
+  await phone.kill();
+  await phone.goOffline();
+  await advanceClock({ minutes: 200 });
+  await phone.open();
+  await expect(page.getByRole('status')).toHaveCount(2);
+  await capture(page, 'home-two-banners');
 });
 
 defineScene('home with a refused session', async (context) => {

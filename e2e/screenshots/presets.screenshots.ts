@@ -1,5 +1,5 @@
 import { buildPreset } from '../../dev/testing/presets';
-import { defineScene, expect, type SceneContext } from '../support';
+import { defineScene, expect, pressButton, type SceneContext } from '../support';
 import { CLOSED_APP_PATH } from '../support/web-server';
 
 const PRESETS = [
@@ -19,7 +19,7 @@ defineScene('preset form', async ({ server, openApp, capture, t }) => {
   await expect(page.getByText(t('presets.emptyTitle'))).toBeVisible();
   await capture(page, 'presets-empty');
 
-  await page.getByRole('button', { name: t('common.create'), exact: true }).click();
+  await pressButton(page, t('common.create'));
   const nameInput = page.getByRole('textbox', { name: t('presets.name'), exact: true });
   await nameInput.fill('Thesis');
   await nameInput.blur();
@@ -27,10 +27,10 @@ defineScene('preset form', async ({ server, openApp, capture, t }) => {
 
   await nameInput.clear();
   await page.getByRole('textbox', { name: t('presets.workMin'), exact: true }).fill('181');
-  await page.getByRole('button', { name: t('common.save') }).click();
+  await pressButton(page, t('common.save'));
   await capture(page, 'preset-form-errors');
 
-  await page.getByRole('button', { name: t('common.back') }).click();
+  await pressButton(page, t('common.back'));
   await capture(page, 'preset-form-discard');
 });
 
@@ -44,13 +44,13 @@ defineScene('preset list', async (context) => {
   await phone.goOffline();
   await page.getByText('Reading').click();
   await page.getByRole('textbox', { name: t('presets.rounds'), exact: true }).fill('2');
-  await page.getByRole('button', { name: t('common.save') }).click();
+  await pressButton(page, t('common.save'));
   await capture(page, 'presets-pending');
 
-  await page.getByRole('button', { name: t('presets.options', { name: 'Reading' }) }).click();
+  await pressButton(page, t('presets.options', { name: 'Reading' }));
   await capture(page, 'preset-options');
 
-  await page.getByRole('button', { name: t('common.delete'), exact: true }).click();
+  await pressButton(page, t('common.delete'));
   await capture(page, 'preset-delete');
 });
 
@@ -73,20 +73,20 @@ defineScene('mode switcher', async (context) => {
   const { capture, advanceClock, t } = context;
   const { page } = await openAppWithPresets(context, '/');
   const modeButton = page.getByRole('button', { name: t('presets.currentMode', { name: '' }) });
-  await page.getByRole('button', { name: t('timer.start') }).click();
+  await pressButton(page, t('timer.start'));
   await modeButton.click();
   await capture(page, 'mode-sheet');
 
   await page.getByRole('radio', { name: 'Reading' }).click();
   await capture(page, 'mode-switch-confirmation');
 
-  await page.getByRole('button', { name: t('presets.switchConfirm') }).click();
-  await page.getByRole('button', { name: t('timer.start') }).click();
+  await pressButton(page, t('presets.switchConfirm'));
+  await pressButton(page, t('timer.start'));
   await advanceClock({ minutes: 30 });
   await expect(page.getByText(t('presets.summaryTitle'))).toBeVisible();
   await capture(page, 'run-summary');
 
-  await page.getByRole('button', { name: t('common.done') }).click();
+  await pressButton(page, t('common.done'));
   await modeButton.click();
   await page.getByRole('radio', { name: 'Organic' }).click();
   await capture(page, 'mode-long-name');

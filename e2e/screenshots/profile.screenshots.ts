@@ -1,4 +1,4 @@
-import { defineScene, expect } from '../support';
+import { defineScene, expect, pressButton } from '../support';
 import { pickPhoto, SAMPLE_PHOTO_PATH } from '../support/pick-photo';
 
 defineScene('profile setup', async ({ server, openApp, capture, t }) => {
@@ -9,7 +9,7 @@ defineScene('profile setup', async ({ server, openApp, capture, t }) => {
   await pickPhoto(page, t('profile.addPhoto'), SAMPLE_PHOTO_PATH);
   await page.getByRole('textbox', { name: t('profile.username') }).fill('ılker');
   await page.getByRole('textbox', { name: t('profile.dailyGoal') }).fill('5');
-  await page.getByRole('button', { name: t('common.continue') }).click();
+  await pressButton(page, t('common.continue'));
   await capture(page, 'profile-setup-invalid');
 });
 
@@ -37,7 +37,7 @@ defineScene('profile tab', async ({ server, openApp, capture, t }) => {
   await expect(page.getByText(t('profile.totalFocus'))).toBeVisible();
   await capture(page, 'profile');
 
-  await page.getByRole('button', { name: t('profile.deleteAccount') }).click();
+  await pressButton(page, t('profile.deleteAccount'));
   await capture(page, 'profile-delete-account');
 });
 
@@ -45,7 +45,7 @@ defineScene('profile tab offline', async ({ server, openApp, advanceClock, captu
   const user = await server.createUser({ displayName: 'Muhammed Mustafa Karaosmanoğlu' });
   const phone = await openApp({ user });
   const { page } = phone;
-  await page.getByRole('button', { name: t('timer.start'), exact: true }).click();
+  await pressButton(page, t('timer.start'));
   await phone.goOffline();
   await advanceClock({ minutes: 10 });
   await page.getByRole('tab', { name: t('common.tabProfile') }).click();
@@ -71,9 +71,9 @@ defineScene('edit profile', async ({ server, openApp, capture, t }) => {
   await expect(page.getByRole('button', { name: t('profile.removePhoto') })).toBeVisible();
   await capture(page, 'edit-profile');
 
-  await page.getByRole('button', { name: t('profile.removePhoto') }).click();
+  await pressButton(page, t('profile.removePhoto'));
   await capture(page, 'edit-profile-remove-photo');
-  await page.getByRole('button', { name: t('common.cancel') }).click();
+  await pressButton(page, t('common.cancel'));
 
   const uploadRoute = new Promise<{ abort(): Promise<void> }>((resolve) => {
     void page.route(`${server.url}/me/avatar`, resolve);
@@ -83,7 +83,7 @@ defineScene('edit profile', async ({ server, openApp, capture, t }) => {
 
   await (await uploadRoute).abort();
   await page.getByRole('textbox', { name: t('profile.username') }).fill('defne');
-  await page.getByRole('button', { name: t('common.save') }).click();
+  await pressButton(page, t('common.save'));
   await expect(page.getByText(t('errors.username_taken'))).toBeVisible();
   await capture(page, 'edit-profile-errors');
 });

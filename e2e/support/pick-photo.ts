@@ -3,6 +3,7 @@ import path from 'node:path';
 import type { Page } from '@playwright/test';
 
 import { REPOSITORY_ROOT } from './paths';
+import { pressButton } from './press-button';
 
 type PhotoFile = string | { name: string; mimeType: string; buffer: Buffer };
 
@@ -16,6 +17,6 @@ export const NON_IMAGE_FILE = {
 /** Presses the button named `buttonName` and answers the file chooser that it opens. */
 export async function pickPhoto(page: Page, buttonName: string, file: PhotoFile): Promise<void> {
   const chooser = page.waitForEvent('filechooser');
-  await page.getByRole('button', { name: buttonName }).click();
+  await pressButton(page, buttonName);
   await (await chooser).setFiles(file);
 }

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import {
   advanceTime,
@@ -6,23 +6,14 @@ import {
   createSignedInDevice,
   renderApp,
 } from '../../../dev/testing/render-app';
+import { pressButton, typeText } from '../../../dev/testing/user-input';
 
 const EMAIL = 'info@example.com';
-
-async function press(name) {
-  fireEvent.press(screen.getByRole('button', { name }));
-  await advanceTime(0);
-}
-
-async function typeText(label, text) {
-  fireEvent.changeText(screen.getByLabelText(label), text);
-  await advanceTime(0);
-}
 
 async function requestCode(email = EMAIL, device = createDevice()) {
   await renderApp(device);
   await typeText('Email', email);
-  await press('Send code');
+  await pressButton('Send code');
   return device;
 }
 
@@ -35,9 +26,9 @@ test('an invalid address shows the rule and sends nothing', async () => {
 test('in Turkish, the address is trimmed and lower-cased by ASCII rules', async () => {
   const device = createDevice();
   await renderApp(device);
-  await press('Switch to Türkçe');
+  await pressButton('Switch to Türkçe');
   await typeText('E-posta', ' INFO@example.com ');
-  await press('Kod gönder');
+  await pressButton('Kod gönder');
   expect(device.adapters.http.requestLog[0].body).toEqual({ email: EMAIL, language: 'tr' });
 });
 
@@ -47,6 +38,14 @@ test('an unreachable server keeps the typed address', async () => {
   await requestCode(EMAIL, device);
   expect(screen.getByText(/Can’t reach Salkım/)).toBeOnTheScreen();
   expect(screen.getByDisplayValue(EMAIL)).toBeOnTheScreen();
+});
+
+test('the message of a failed request follows a change of language', async () => {
+  const device = createDevice();
+  device.adapters.http.setMode('offline');
+  await requestCode(EMAIL, device);
+  await pressButton('Switch to Türkçe');
+  expect(screen.getByText(/Salkım’a ulaşılamıyor/)).toBeOnTheScreen();
 });
 
 test('a pasted code with spaces submits by itself and leads a new user to setup', async () => {
@@ -81,7 +80,7 @@ test('a code that did not reach the server can be retried', async () => {
   const { api, adapters } = await requestCode();
   adapters.http.injectFault('POST /auth/verify', 'lostRequest');
   await typeText('Code', api.getLastCode(EMAIL));
-  await press('Retry');
+  await pressButton('Retry');
   expect(await adapters.tokenStorage.getToken()).not.toBeNull();
 });
 
@@ -89,7 +88,7 @@ test('a new code can be sent after the countdown', async () => {
   const { adapters } = await requestCode();
   expect(screen.getByRole('button', { name: 'Send a new code in 30 s' })).toBeDisabled();
   await advanceTime(30_000);
-  await press('Send a new code');
+  await pressButton('Send a new code');
   expect(adapters.http.requestLog.map((request) => request.status)).toEqual([202, 202]);
 });
 

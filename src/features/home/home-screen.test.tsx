@@ -1,33 +1,26 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
 
 import * as textModule from '@/shared/components/text';
 
 import { buildSession } from '../../../dev/api';
+import { pressAndSettle } from '../../../dev/testing/press-and-settle';
 import {
   advanceTime,
   createSignedInDevice,
+  passMinutes,
   renderApp,
   skipTime,
 } from '../../../dev/testing/render-app';
+import { pressButton } from '../../../dev/testing/user-input';
 
 const MINUTE_MS = 60_000;
 const RECOVERED_TEXT = 'Saved 25 min focused while the app was closed';
 
-async function press(name) {
-  fireEvent.press(screen.getByRole('button', { name }));
-  await advanceTime(0);
-}
-
-/** Moves the clock, and runs only the last tick. */
-async function passMinutes(minutes) {
-  skipTime(minutes * MINUTE_MS - 1000);
-  await advanceTime(1000);
-}
-
 async function startTimer(device = createSignedInDevice()) {
   device.adapters.notifications.setPermission('granted');
   const app = await renderApp(device);
-  await press('Start');
+  await pressButton('Start');
   return { ...device, app };
 }
 
@@ -70,7 +63,7 @@ describe('the timer', () => {
   test('stopping a short block says why nothing was saved', async () => {
     const { api, user } = await startTimer();
     await advanceTime(5000);
-    await press('Stop');
+    await pressButton('Stop');
     expect(screen.getByText('Blocks under 1 minute aren’t saved.')).toBeOnTheScreen();
     expect(api.listSessions(user)).toEqual([]);
   });
@@ -153,10 +146,20 @@ describe('recovery', () => {
     expect(screen.getByText('Block 2 of 4')).toBeOnTheScreen();
   });
 
+  test('a recovered block is announced on another tab too', async () => {
+    const { adapters } = await startTimer();
+    act(() => router.navigate('/calendar'));
+    act(() => adapters.lifecycle.setForeground(false));
+    skipTime(40 * MINUTE_MS);
+    act(() => adapters.lifecycle.setForeground(true));
+    await advanceTime(0);
+    expect(screen.getByText(RECOVERED_TEXT)).toBeOnTheScreen();
+  });
+
   test('a paused block is restored', async () => {
     const device = await startTimer();
     await passMinutes(10);
-    await press('Pause');
+    await pressButton('Pause');
     await reopenAfter(600, device);
     expectDigits('15:00');
     expect(screen.getByText('Paused session restored')).toBeOnTheScreen();
@@ -164,7 +167,7 @@ describe('recovery', () => {
 
   test('slow storage never lets the initial state replace a running block', async () => {
     const device = await startTimer();
-    for (let skipCount = 0; skipCount < 4; skipCount += 1) await press('Skip');
+    for (let skipCount = 0; skipCount < 4; skipCount += 1) await pressButton('Skip');
     await passMinutes(5);
     device.adapters.storage.setInterceptor(
       () => new Promise((resolve) => setTimeout(resolve, 30_000)),
@@ -190,7 +193,7 @@ describe('recovery', () => {
     device.adapters.tokenStorage.setReadable(false);
     await renderApp(device);
     device.adapters.tokenStorage.setReadable(true);
-    await press('Retry');
+    await pressButton('Retry');
     expectDigits('25:00');
   });
 });
@@ -228,11 +231,20 @@ describe('sync banners', () => {
     expect(screen.getByText('1 offline sessions saved')).toBeOnTheScreen();
   });
 
+  test('a full disk gives one banner, although the timer and the settings both fail', async () => {
+    const { adapters } = await startTimer();
+    adapters.storage.setInterceptor(() => Promise.reject(new Error('The disk is full.')));
+    await pressButton('Pause');
+    act(() => router.navigate('/profile'));
+    await pressAndSettle('Türkçe', 'tab');
+    expect(screen.getAllByText(/Telefona kayıt yapılamıyor/)).toHaveLength(1);
+  });
+
   test('Retry uploads at once after a server error', async () => {
     const { adapters, api, user } = await startTimer();
     adapters.http.injectFault('POST /sessions', { status: 503 });
     await passMinutes(25);
-    await press('Retry');
+    await pressButton('Retry');
     expect(api.listSessions(user)).toHaveLength(1);
   });
 
@@ -243,17 +255,20 @@ describe('sync banners', () => {
       { startedAt: '2027-01-13T09:00+03:00' },
     ]);
     expect(screen.getByText('2 offline sessions saved')).toBeOnTheScreen();
-    expect(api.listSessions(user).map((s) => s.localDate)).toEqual(['2026-12-14', '2027-01-13']);
-    await press('Review');
+    expect(api.listSessions(user).map(({ localDate }) => localDate)).toEqual([
+      '2026-12-14',
+      '2027-01-13',
+    ]);
+    await pressButton('Review');
     expect(screen.getByText('This session’s times aren’t valid.')).toBeOnTheScreen();
   });
 
   test('discarding a refused session asks first', async () => {
     await launchWithOutbox([INVALID_SESSION]);
-    await press('Review');
-    await press('Discard');
+    await pressButton('Review');
+    await pressButton('Discard');
     expect(screen.getByText('Discard this session for good?')).toBeOnTheScreen();
-    await press('Discard');
+    await pressButton('Discard');
     expect(screen.queryByText('1 change couldn’t be saved.')).toBeNull();
   });
 
@@ -262,7 +277,7 @@ describe('sync banners', () => {
     device.adapters.clock.advanceMs(10 * MINUTE_MS);
     await startTimer(device);
     await passMinutes(25);
-    await press('Stop');
+    await pressButton('Stop');
     expect(screen.getByText(/Your phone’s clock is fast/)).toBeOnTheScreen();
     expectToday(25);
     await advanceTime(6 * MINUTE_MS);

@@ -8,10 +8,6 @@ import {
 } from '@/features/timer';
 import { padTwoDigits } from '@/shared/i18n';
 
-export const PHASE_TONES = { work: 'work', short: 'shortBreak', long: 'longBreak' } as const;
-
-export type PhaseTone = (typeof PHASE_TONES)[PhaseKind];
-
 export interface CyclePosition {
   /** The current block from 1, or the last completed one during a break. */
   blockNumber: number;

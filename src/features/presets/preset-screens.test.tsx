@@ -9,6 +9,7 @@ import {
   passMinutes,
   renderApp,
 } from '../../../dev/testing/render-app';
+import { typeText } from '../../../dev/testing/user-input';
 
 // The router's testing library installs this mock, which lacks what the reorderable list calls.
 jest.mock('react-native-reanimated/mock', () => ({
@@ -36,11 +37,6 @@ async function openApp(presets = [], path = '/') {
 async function pressInSheet(name, role = 'button') {
   await pressAndSettle(name, role);
   await advanceTime(SHEET_EXIT_MS);
-}
-
-async function typeText(label, text) {
-  fireEvent.changeText(screen.getByLabelText(label), text);
-  await advanceTime(0);
 }
 
 async function chooseMode(name) {
@@ -124,6 +120,19 @@ describe('the form', () => {
     expect(screen.getByText('Enter a name of 1 to 40 characters.')).toBeOnTheScreen();
     expect(screen.getByText('Enter a whole number from 1 to 180.')).toBeOnTheScreen();
     expect(listServerPresets()).toEqual([]);
+  });
+
+  test.each(['050', ' 50 '])('reads %j as 50 minutes', async (text) => {
+    await typeText('Name', 'Thesis');
+    await typeText('Break', text);
+    await pressAndSettle('Save');
+    expect(listServerPresets()).toMatchObject([{ breakMin: 50 }]);
+  });
+
+  test.each(['1,5', '1.5', ''])('asks for a whole number in place of %j', async (text) => {
+    await typeText('Break', text);
+    await pressAndSettle('Save');
+    expect(screen.getByText('Enter a whole number from 0 to 60.')).toBeOnTheScreen();
   });
 
   test('keeps typed text when the user declines to leave', async () => {

@@ -4,10 +4,10 @@ import { profileFieldsSchema } from './profile-schema';
 
 const goalSchema = profileFieldsSchema.entries.dailyGoalMin;
 
-it.each([15, 960])('accepts a daily goal of %d minutes', (minutes) => {
+test.each([15, 960])('accepts a daily goal of %d minutes', (minutes) => {
   expect(v.is(goalSchema, minutes)).toBe(true);
 });
 
-it.each([14, 961, 20.5, NaN])('refuses a daily goal of %d minutes with the range', (minutes) => {
+test.each([14, 961, 20.5, NaN])('refuses a daily goal of %d minutes with the range', (minutes) => {
   expect(v.safeParse(goalSchema, minutes).issues?.[0].message).toBe('profile.dailyGoalRange');
 });

@@ -42,7 +42,7 @@ function listAccountKeys({ adapters, user }: SignedInDevice) {
   return [...adapters.storage.items.keys()].filter((key) => key.includes(user.id));
 }
 
-it('shows the account and its lifetime figures', async () => {
+test('shows the account and its lifetime figures', async () => {
   const device = createSignedInDevice({ dailyGoalMin: 90 });
   device.api.addSessions(device.user, [
     { startedAt: '2024-05-01T10:00:00+03:00', focusSec: 7200 },
@@ -60,7 +60,7 @@ it('shows the account and its lifetime figures', async () => {
   expect(screen.getByLabelText('Active days: 3')).toBeOnTheScreen();
 });
 
-it('switches language at once while offline, and syncs it later', async () => {
+test('switches language at once while offline, and syncs it later', async () => {
   const { adapters, api, user } = await renderProfile();
   act(() => adapters.network.setConnected(false));
 
@@ -72,7 +72,7 @@ it('switches language at once while offline, and syncs it later', async () => {
   expect(api.send<User>(user, 'GET /me').language).toBe('tr');
 });
 
-it('follows the device’s time zone on foreground', async () => {
+test('follows the device’s time zone on foreground', async () => {
   const { adapters, api, user } = await renderProfile();
 
   act(() => adapters.lifecycle.setForeground(false));
@@ -84,7 +84,7 @@ it('follows the device’s time zone on foreground', async () => {
 });
 
 describe('export', () => {
-  it('uploads pending sessions before sharing the file', async () => {
+  test('uploads pending sessions before sharing the file', async () => {
     const { adapters } = await renderWithPendingSession();
     adapters.http.clearFaults();
 
@@ -95,7 +95,7 @@ describe('export', () => {
     ]);
   });
 
-  it('says how many sessions the file lacks', async () => {
+  test('says how many sessions the file lacks', async () => {
     await renderWithPendingSession();
 
     await pressAndSettle(/Export sessions/);
@@ -103,7 +103,7 @@ describe('export', () => {
     expect(screen.getByText(/1 session was still pending, so it isn’t in/)).toBeOnTheScreen();
   });
 
-  it('says so for as long as the phone is offline', async () => {
+  test('says so for as long as the phone is offline', async () => {
     const { adapters } = await renderProfile();
     act(() => adapters.network.setConnected(false));
 
@@ -119,7 +119,7 @@ describe('export', () => {
 });
 
 describe('sign-out', () => {
-  it('logs and uploads the running block first', async () => {
+  test('logs and uploads the running block first', async () => {
     const { api, app, user } = await renderWithRunningBlock();
 
     await pressAndSettle('Sign out');
@@ -129,7 +129,7 @@ describe('sign-out', () => {
     expect(app.getPathname()).toBe('/sign-in');
   });
 
-  it('leaves the timer running when it is cancelled', async () => {
+  test('leaves the timer running when it is cancelled', async () => {
     await renderWithRunningBlock();
 
     await pressAndSettle('Sign out');
@@ -139,7 +139,7 @@ describe('sign-out', () => {
     expect(screen.getByRole('button', { name: 'Pause' })).toBeOnTheScreen();
   });
 
-  it('warns about a pending session, which uploads at the next sign-in', async () => {
+  test('warns about a pending session, which uploads at the next sign-in', async () => {
     const device = await renderWithPendingSession();
     await pressAndSettle('Sign out');
     await pressAndSettle('Sign out');
@@ -156,7 +156,7 @@ describe('sign-out', () => {
 });
 
 describe('account deletion', () => {
-  it('clears the account from the server and the device', async () => {
+  test('clears the account from the server and the device', async () => {
     const device = await renderWithPendingSession();
     expect(listAccountKeys(device)).not.toEqual([]);
 
@@ -170,7 +170,7 @@ describe('account deletion', () => {
     expect(device.app.getPathname()).toBe('/sign-in');
   });
 
-  it('cancels the alerts of a running block', async () => {
+  test('cancels the alerts of a running block', async () => {
     const { adapters } = await renderWithRunningBlock();
     expect(adapters.notifications.getScheduled()).not.toEqual([]);
 
@@ -180,7 +180,7 @@ describe('account deletion', () => {
     expect(adapters.notifications.getScheduled()).toEqual([]);
   });
 
-  it('clears the device after a lost response, at the next request', async () => {
+  test('clears the device after a lost response, at the next request', async () => {
     const device = await renderProfile();
     device.adapters.http.injectFault('DELETE /me', 'lostResponse');
 
@@ -191,7 +191,7 @@ describe('account deletion', () => {
     expect(listAccountKeys(device)).toEqual([]);
   });
 
-  it('keeps the device’s data and names the cause when it fails', async () => {
+  test('keeps the device’s data and names the cause when it fails', async () => {
     const device = await renderProfile();
     act(() => device.adapters.network.setConnected(false));
 

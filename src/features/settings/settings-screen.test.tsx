@@ -17,7 +17,7 @@ function getToggleStates() {
   return screen.getAllByRole('switch').map(({ props }) => props.accessibilityState.checked);
 }
 
-it('keeps every toggle and the theme across a restart', async () => {
+test('keeps every toggle and the theme across a restart', async () => {
   const device = await renderSettings();
   const expectedStates = getToggleStates().map((isChecked) => !isChecked);
   screen.getAllByRole('switch').forEach((toggle) => fireEvent.press(toggle));
@@ -30,7 +30,7 @@ it('keeps every toggle and the theme across a restart', async () => {
   expect(screen.getByRole('tab', { name: 'Dark' })).toBeSelected();
 });
 
-it('schedules the reminder at the picked time', async () => {
+test('schedules the reminder at the picked time', async () => {
   const { adapters } = await renderSettings();
   await pressAndSettle('Focus reminder', 'switch');
   await pressAndSettle(/Reminder time/);
@@ -45,7 +45,7 @@ it('schedules the reminder at the picked time', async () => {
 });
 
 describe('with permission denied', () => {
-  it('opens the system settings', async () => {
+  test('opens the system settings', async () => {
     const { adapters } = await renderSettings('denied');
 
     await pressAndSettle('Open settings');
@@ -53,7 +53,7 @@ describe('with permission denied', () => {
     expect(adapters.notifications.state.settingsOpenCount).toBe(1);
   });
 
-  it('clears the warning on returning with permission', async () => {
+  test('clears the warning on returning with permission', async () => {
     const { adapters } = await renderSettings('denied');
     expect(screen.getByText('Notifications are off')).toBeOnTheScreen();
 
@@ -67,7 +67,7 @@ describe('with permission denied', () => {
 });
 
 describe('with permission undetermined', () => {
-  it('offers to turn notifications on', async () => {
+  test('offers to turn notifications on', async () => {
     const { adapters } = await renderSettings('undetermined');
 
     await pressAndSettle('Turn on');
@@ -76,7 +76,7 @@ describe('with permission undetermined', () => {
     expect(screen.queryByRole('button', { name: 'Turn on' })).toBeNull();
   });
 
-  it('requests it when an alert is turned on, and schedules that alert', async () => {
+  test('requests it when an alert is turned on, and schedules that alert', async () => {
     const { adapters } = await renderSettings('undetermined');
 
     await pressAndSettle('Focus reminder', 'switch');
@@ -85,7 +85,7 @@ describe('with permission undetermined', () => {
     expect(adapters.notifications.getScheduled()).toMatchObject([{ kind: 'reminder' }]);
   });
 
-  it('schedules an alert that was already on once permission is granted', async () => {
+  test('schedules an alert that was already on once permission is granted', async () => {
     const device = await renderSettings();
     await pressAndSettle('Focus reminder', 'switch');
     device.app.kill();
@@ -97,7 +97,7 @@ describe('with permission undetermined', () => {
     expect(device.adapters.notifications.getScheduled()).toMatchObject([{ kind: 'reminder' }]);
   });
 
-  it('does not request it when an alert is turned off', async () => {
+  test('does not request it when an alert is turned off', async () => {
     const { adapters } = await renderSettings('undetermined');
 
     await pressAndSettle('Break alerts', 'switch');
@@ -105,7 +105,7 @@ describe('with permission undetermined', () => {
     expect(adapters.notifications.state.promptCount).toBe(0);
   });
 
-  it('shows the warning when the request is declined', async () => {
+  test('shows the warning when the request is declined', async () => {
     const { adapters } = await renderSettings('undetermined');
     adapters.notifications.setPromptAnswer('denied');
 

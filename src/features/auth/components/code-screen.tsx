@@ -121,5 +121,5 @@ function ResendButton({ request, onError }: ResendButtonProps): ReactElement {
 
 const styles = StyleSheet.create({
   content: { gap: spacing.lg },
-  intro: { gap: spacing.sm, paddingHorizontal: spacing.xs, paddingVertical: spacing.sm },
+  intro: { gap: spacing.sm, paddingHorizontal: spacing.xs },
 });

@@ -2,7 +2,7 @@ import { valibotResolver } from '@hookform/resolvers/valibot';
 import { router } from 'expo-router';
 import Languages from 'lucide-react-native/icons/languages';
 import Mail from 'lucide-react-native/icons/mail';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import * as v from 'valibot';
@@ -26,18 +26,13 @@ export function SignInScreen(): ReactElement {
 
   return (
     <Screen
-      header={<LanguageButton />}
       background={<Glow color={colors.work} centerX={0.25} centerY={0.22} intensity={0.14} />}
-      banner={
-        <>
-          {signOutReason === 'tokenRejected' && <Banner tone="info" text={t('auth.signedOut')} />}
-          {signOutReason === 'accountDeleted' && (
-            <Banner tone="info" text={t('auth.accountDeleted')} />
-          )}
-        </>
-      }
       footer={<EmailForm />}
     >
+      {/* Only the form is pinned, so that it fits above the keyboard on a small phone. */}
+      <LanguageButton />
+      {signOutReason === 'tokenRejected' && <Banner tone="info" text={t('auth.signedOut')} />}
+      {signOutReason === 'accountDeleted' && <Banner tone="info" text={t('auth.accountDeleted')} />}
       <View style={styles.brand}>
         <Logo size={112} />
         <Text role="heading" variant="display" maxFontSizeMultiplier={1.3} style={styles.name}>
@@ -72,6 +67,7 @@ function LanguageButton(): ReactElement {
 function EmailForm(): ReactElement {
   const { t, language } = useLocalization();
   const auth = useAuth();
+  const [requestError, setRequestError] = useState<unknown>();
   const { control, handleSubmit, setError, formState } = useForm({
     resolver: valibotResolver(formSchema),
     defaultValues: { email: '' },
@@ -82,7 +78,8 @@ function EmailForm(): ReactElement {
       await auth.requestCode(email, language);
       router.navigate('/code');
     } catch (error) {
-      setError('email', { type: 'request', message: describeSignInError(error, t) });
+      setRequestError(error);
+      setError('email', { type: 'request' });
     }
   });
 
@@ -102,7 +99,12 @@ function EmailForm(): ReactElement {
             autoCorrect={false}
             returnKeyType="send"
             value={field.value}
-            error={error && (error.type === 'request' ? error.message : t('errors.invalid_email'))}
+            error={
+              error &&
+              (error.type === 'request'
+                ? describeSignInError(requestError, t)
+                : t('errors.invalid_email'))
+            }
             onChangeText={field.onChange}
             onSubmitEditing={() => void submitForm()}
           />

@@ -5,12 +5,12 @@ import { FriendsNowCard } from '@/features/friends';
 import { NoticeBell } from '@/features/notices';
 import { ModeSwitcher, RunSummarySheet, useSelectedPlan } from '@/features/presets';
 import { SyncBanner } from '@/features/sync';
-import { useTimerState } from '@/features/timer';
+import { PHASE_TONES, useTimerState } from '@/features/timer';
 import { useAccountScope } from '@/shared/account';
 import { Glow, Screen } from '@/shared/components';
 import { spacing, useTheme } from '@/shared/theme';
 
-import { getPhaseKind, PHASE_TONES } from '../timer-display';
+import { getPhaseKind } from '../timer-display';
 import { useBlockToasts } from '../use-block-toasts';
 import { RecoveryBanner } from './recovery-banner';
 import { TimerControls } from './timer-controls';
@@ -20,6 +20,8 @@ import { ToneCrossFade } from './tone-cross-fade';
 
 /** A stronger light glow would take the phase label under a contrast of 4.5. */
 const GLOW_INTENSITIES = { light: 0.04, dark: 0.18 };
+/** The dial gets smaller than this only to make room for a banner. */
+const MIN_DIAL_AREA_HEIGHT = 216;
 
 export function HomeScreen(): ReactElement {
   const { queryClient } = useAccountScope();
@@ -36,12 +38,6 @@ export function HomeScreen(): ReactElement {
           <NoticeBell />
         </View>
       }
-      banner={
-        <>
-          <RecoveryBanner />
-          <SyncBanner />
-        </>
-      }
       background={
         <ToneCrossFade
           tone={PHASE_TONES[getPhaseKind(state)]}
@@ -54,7 +50,12 @@ export function HomeScreen(): ReactElement {
       }
       onRefresh={() => queryClient.invalidateQueries()}
     >
-      <TimerDial plan={plan} />
+      {/* The banners scroll: pinned, they would cover the timer on a small phone with large text. */}
+      <View style={styles.dialArea}>
+        <RecoveryBanner />
+        <SyncBanner />
+        <TimerDial plan={plan} />
+      </View>
       <TimerControls plan={plan} />
       <TodayCard />
       <FriendsNowCard />
@@ -70,4 +71,5 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     gap: spacing.md,
   },
+  dialArea: { flexGrow: 1, minHeight: MIN_DIAL_AREA_HEIGHT, gap: spacing.sm },
 });

@@ -5,12 +5,12 @@ import Square from 'lucide-react-native/icons/square';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { isInPhase, useTimer, useTimerState, type Plan } from '@/features/timer';
+import { isInPhase, PHASE_TONES, useTimer, useTimerState, type Plan } from '@/features/timer';
 import { IconButton, PressableScale, Text } from '@/shared/components';
 import { useLocalization } from '@/shared/i18n';
 import { radius, sizes, spacing, useTheme } from '@/shared/theme';
 
-import { getPhaseKind, PHASE_TONES } from '../timer-display';
+import { getPhaseKind } from '../timer-display';
 import { ToneCrossFade } from './tone-cross-fade';
 
 const MAIN_COMMANDS = {

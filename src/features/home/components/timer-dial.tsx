@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
-import { useTimer, useTimerState, type Plan, type TimerState } from '@/features/timer';
+import { PHASE_TONES, useTimer, useTimerState, type PhaseTone, type Plan } from '@/features/timer';
 import { useToday } from '@/shared/account';
 import { Text } from '@/shared/components';
 import { useLocalization } from '@/shared/i18n';
@@ -13,18 +13,17 @@ import {
   getCountdown,
   getCyclePosition,
   getPhaseKind,
-  PHASE_TONES,
   type CyclePosition,
-  type PhaseTone,
 } from '../timer-display';
 import { TimerRing } from './timer-ring';
 
-const MIN_DIAMETER = 216;
+const MIN_DIAMETER = 192;
 const MAX_DIAMETER = 296;
 
 /** The ring and its labels. It takes the height that the rest of Home leaves. */
 export function TimerDial({ plan }: { plan: Plan }): ReactElement {
-  const { t } = useLocalization();
+  const { t, formatTime } = useLocalization();
+  const { timeZone } = useToday();
   const state = useTimerState();
   const [diameter, setDiameter] = useState(MIN_DIAMETER);
   const kind = getPhaseKind(state);
@@ -35,6 +34,14 @@ export function TimerDial({ plan }: { plan: Plan }): ReactElement {
     total: position.blockCount,
   });
   const isReady = state.status === 'idle' || state.status === 'waiting';
+  // With large text, the labels grow no more than the ring around them has.
+  const labelScale = Math.max(1, diameter / MIN_DIAMETER);
+
+  function getCaption(): string {
+    if (state.status === 'paused') return t('timer.paused');
+    if (state.status !== 'running') return positionLabel;
+    return t('timer.endsAt', { time: formatTime(state.phaseEndsAtSec * 1000, timeZone) });
+  }
 
   return (
     <View
@@ -45,11 +52,13 @@ export function TimerDial({ plan }: { plan: Plan }): ReactElement {
     >
       <View style={[styles.dial, { width: diameter, height: diameter }]}>
         <TimerRing plan={plan} tone={tone} />
-        <Text variant="bodyStrong" color={tone} maxFontSizeMultiplier={1.2}>
+        <Text variant="bodyStrong" color={tone} maxFontSizeMultiplier={labelScale}>
           {t(isReady ? 'timer.ready' : `timer.${kind}`)}
         </Text>
         <TimerDigits plan={plan} diameter={diameter} />
-        <Caption state={state} readyText={positionLabel} />
+        <Text variant="caption" color="textSecondary" maxFontSizeMultiplier={labelScale}>
+          {getCaption()}
+        </Text>
         <CycleDots dots={position.dots} tone={tone} label={positionLabel} />
       </View>
     </View>
@@ -74,21 +83,6 @@ function TimerDigits({ plan, diameter }: { plan: Plan; diameter: number }): Reac
   );
 }
 
-function Caption({ state, readyText }: { state: TimerState; readyText: string }): ReactElement {
-  const { t, formatTime } = useLocalization();
-  const { timeZone } = useToday();
-  let text = readyText;
-  if (state.status === 'paused') text = t('timer.paused');
-  if (state.status === 'running') {
-    text = t('timer.endsAt', { time: formatTime(state.phaseEndsAtSec * 1000, timeZone) });
-  }
-  return (
-    <Text variant="caption" color="textSecondary" maxFontSizeMultiplier={1.2}>
-      {text}
-    </Text>
-  );
-}
-
 interface CycleDotsProps {
   dots: CyclePosition['dots'];
   tone: PhaseTone;
@@ -97,7 +91,7 @@ interface CycleDotsProps {
 
 function CycleDots({ dots, tone, label }: CycleDotsProps): ReactElement {
   const { colors } = useTheme();
-  const size = dots.length > 6 ? 6 : 8;
+  const size = dots.length > 6 ? 5 : 8;
   return (
     <View accessible role="img" aria-label={label} style={[styles.dots, { gap: size - 2 }]}>
       {dots.map((dot, index) => (
@@ -117,7 +111,7 @@ function CycleDots({ dots, tone, label }: CycleDotsProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  area: { flex: 1, minHeight: MIN_DIAMETER, alignItems: 'center', justifyContent: 'center' },
+  area: { flexGrow: 1, minHeight: MIN_DIAMETER, alignItems: 'center', justifyContent: 'center' },
   dial: { position: 'absolute', alignItems: 'center', justifyContent: 'center' },
   digits: { fontFamily: fontFamilies.bold, letterSpacing: -1.5 },
   dots: { flexDirection: 'row', marginTop: spacing.md },

@@ -9,10 +9,10 @@ import Animated, {
 } from 'react-native-reanimated';
 import Svg, { Circle, Path } from 'react-native-svg';
 
-import { useTimer, type Plan, type TimerService } from '@/features/timer';
+import { useTimer, type PhaseTone, type Plan, type TimerService } from '@/features/timer';
 import { motion, useTheme, type ToneColors } from '@/shared/theme';
 
-import { getCountdown, type PhaseTone } from '../timer-display';
+import { getCountdown } from '../timer-display';
 import { ToneCrossFade } from './tone-cross-fade';
 
 // The ring is drawn in a 100 × 100 box.

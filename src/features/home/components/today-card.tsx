@@ -1,4 +1,3 @@
-import Check from 'lucide-react-native/icons/check';
 import Flame from 'lucide-react-native/icons/flame';
 import { useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -29,24 +28,29 @@ export function TodayCard(): ReactElement {
   return (
     <Card style={styles.card}>
       <View style={styles.summary}>
-        <View aria-hidden style={styles.figures}>
-          <Text variant="caption" color="textSecondary">
-            {t('timer.today')}
+        <View style={styles.figures}>
+          {isGoalReached ? (
+            <Text variant="captionStrong" color="success">
+              {t('timer.goalReached')}
+            </Text>
+          ) : (
+            <Text aria-hidden variant="caption" color="textSecondary">
+              {t('timer.today')}
+            </Text>
+          )}
+          <Text aria-hidden variant="headline">
+            {formatNumber(minutes)}
           </Text>
-          <Text variant="headline">{formatNumber(minutes)}</Text>
-          <Text variant="caption" color="textSecondary">
+          <Text aria-hidden variant="caption" color="textSecondary">
             {t('timer.ofGoal', { goal: formatMinutes(goal * 60) })}
           </Text>
         </View>
-        <View style={styles.pills}>
-          {isGoalReached && <Pill label={t('timer.goalReached')} tone="success" icon={Check} />}
-          <Pill
-            label={formatNumber(streak)}
-            accessibilityLabel={t('timer.streak', { count: streak })}
-            tone={streak > 0 ? 'streak' : 'neutral'}
-            icon={Flame}
-          />
-        </View>
+        <Pill
+          label={formatNumber(streak)}
+          accessibilityLabel={t('timer.streak', { count: streak })}
+          tone={streak > 0 ? 'streak' : 'neutral'}
+          icon={Flame}
+        />
       </View>
       <ProgressBar
         progress={minutes / goal}
@@ -76,11 +80,15 @@ const styles = StyleSheet.create({
   card: { gap: 10, paddingTop: spacing.md + 2 },
   summary: {
     flexDirection: 'row',
-    flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'space-between',
     gap: spacing.sm,
   },
-  figures: { flexDirection: 'row', alignItems: 'baseline', gap: 5 },
-  pills: { flexDirection: 'row', gap: spacing.xs },
+  figures: {
+    flexShrink: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    columnGap: 5,
+  },
 });

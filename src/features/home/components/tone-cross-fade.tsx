@@ -2,9 +2,8 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 
+import { PHASE_TONES, type PhaseTone } from '@/features/timer';
 import { motion, useTheme, type ToneColors } from '@/shared/theme';
-
-import { PHASE_TONES, type PhaseTone } from '../timer-display';
 
 interface ToneCrossFadeProps {
   tone: PhaseTone;

@@ -55,7 +55,12 @@ export function ModeSwitcher(): ReactElement {
         <View>
           <Logo size={26} />
         </View>
-        <Text variant="bodyStrong" numberOfLines={1} style={styles.name}>
+        <Text
+          variant="bodyStrong"
+          numberOfLines={1}
+          maxFontSizeMultiplier={1.4}
+          style={styles.name}
+        >
           {currentName}
         </Text>
         <View>

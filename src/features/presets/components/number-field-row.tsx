@@ -26,9 +26,9 @@ interface FieldOptions {
 }
 
 const FIELD_OPTIONS: Record<NumberFieldName, FieldOptions> = {
-  workMin: { icon: Timer, tone: 'work', step: 5, unitKey: 'presets.minuteUnit' },
-  breakMin: { icon: Coffee, tone: 'shortBreak', step: 1, unitKey: 'presets.minuteUnit' },
-  longBreakMin: { icon: Moon, tone: 'longBreak', step: 5, unitKey: 'presets.minuteUnit' },
+  workMin: { icon: Timer, tone: 'work', step: 5, unitKey: 'units.minuteUnit' },
+  breakMin: { icon: Coffee, tone: 'shortBreak', step: 1, unitKey: 'units.minuteUnit' },
+  longBreakMin: { icon: Moon, tone: 'longBreak', step: 5, unitKey: 'units.minuteUnit' },
   longEvery: { icon: Repeat, tone: 'longBreak', step: 1, unitKey: 'presets.blockUnit' },
   rounds: { icon: Target, tone: 'streak', step: 1 },
 };
@@ -41,7 +41,10 @@ interface NumberFieldRowProps {
 export function NumberFieldRow({ name, control }: NumberFieldRowProps): ReactElement {
   const { t } = useLocalization();
   const { width } = useWindowDimensions();
-  const { field, fieldState } = useController({ name, control });
+  const {
+    field: { ref, ...field },
+    fieldState,
+  } = useController({ name, control });
   const { icon, tone, step, unitKey } = FIELD_OPTIONS[name];
   const label = t(`presets.${name}`);
 
@@ -55,6 +58,7 @@ export function NumberFieldRow({ name, control }: NumberFieldRowProps): ReactEle
         <View style={styles.stepper}>
           <Stepper
             {...FIELD_RANGES[name]}
+            ref={ref}
             label={label}
             value={field.value}
             step={step}

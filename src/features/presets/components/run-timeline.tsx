@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { PHASE_TONES } from '@/features/timer';
 import { useTheme } from '@/shared/theme';
 
 import type { PlannedPhase } from '../describe-plan';
 
-const PHASE_COLORS = { work: 'work', short: 'shortBreak', long: 'longBreak' } as const;
 const MAX_PHASE_COUNT_FOR_WIDE_GAP = 15;
 
 interface RunTimelineProps {
@@ -22,7 +22,7 @@ export function RunTimeline({ phases, height }: RunTimelineProps): ReactElement 
       {phases.map(({ kind, lengthSec }, index) => (
         <View
           key={index}
-          style={[styles.bar, { flexGrow: lengthSec, backgroundColor: colors[PHASE_COLORS[kind]] }]}
+          style={[styles.bar, { flexGrow: lengthSec, backgroundColor: colors[PHASE_TONES[kind]] }]}
         />
       ))}
     </View>

@@ -1,11 +1,11 @@
 import Languages from 'lucide-react-native/icons/languages';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import { Row, SegmentedControl } from '@/shared/components';
 import { LANGUAGE_NAMES, LANGUAGES, useLocalization } from '@/shared/i18n';
 
 import { useProfileService } from '../hooks';
+import { RowControl } from './row-control';
 
 const LANGUAGE_OPTIONS = LANGUAGES.map((value) => ({ value, label: LANGUAGE_NAMES[value] }));
 
@@ -19,17 +19,15 @@ export function LanguageRow(): ReactElement {
       icon={Languages}
       tone="longBreak"
       trailing={
-        <View style={styles.control}>
+        <RowControl>
           <SegmentedControl
             label={t('profile.language')}
             options={LANGUAGE_OPTIONS}
             value={language}
             onChange={(value) => profileService.setLanguage(value)}
           />
-        </View>
+        </RowControl>
       }
     />
   );
 }
-
-const styles = StyleSheet.create({ control: { flexGrow: 1, flexBasis: 152 } });

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useLiveTotals } from '@/features/timer';
 import { useToday } from '@/shared/account';
@@ -10,11 +10,14 @@ import { spacing, useTheme } from '@/shared/theme';
 import { useProfile } from '../hooks';
 
 const AVATAR_SIZE = 76;
+/** With less room than this times the font scale, the names move under the avatar. */
+const MIN_NAMES_WIDTH = 160;
 
 /** Who is signed in, and today's progress toward their goal. */
 export function ProfileCard(): ReactElement {
   const { t, formatMinutes } = useLocalization();
   const { colors } = useTheme();
+  const { fontScale } = useWindowDimensions();
   const profile = useProfile();
   const { localDate } = useToday();
   const todaySec = useLiveTotals()[localDate] ?? 0;
@@ -26,9 +29,16 @@ export function ProfileCard(): ReactElement {
       <Glow color={colors.work} centerX={0.1} centerY={0.1} intensity={0.16} />
       <View style={styles.identity}>
         <Avatar user={profile} size={AVATAR_SIZE} />
-        <View style={styles.names}>
-          <Text variant="heading">{profile.displayName}</Text>
-          <Text variant="label" color="work">{`@${profile.username}`}</Text>
+        <View style={[styles.names, { flexBasis: MIN_NAMES_WIDTH * fontScale }]}>
+          <Text variant="heading" maxFontSizeMultiplier={1.4}>
+            {profile.displayName}
+          </Text>
+          <Text
+            variant="label"
+            color="work"
+            numberOfLines={1}
+            adjustsFontSizeToFit
+          >{`@${profile.username}`}</Text>
           <Text variant="caption" color="textSecondary" numberOfLines={1} ellipsizeMode="middle">
             {profile.email}
           </Text>
@@ -54,8 +64,8 @@ export function ProfileCard(): ReactElement {
 
 const styles = StyleSheet.create({
   card: { gap: spacing.md, overflow: 'hidden' },
-  identity: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
-  names: { flex: 1, gap: 2 },
+  identity: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.lg },
+  names: { flexGrow: 1, flexShrink: 1, gap: 2 },
   goal: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -10,6 +10,7 @@ import { useLocalization, type MessageKey } from '@/shared/i18n';
 import { DAILY_GOAL_RANGE } from '../profile-schema';
 import type { ProfileForm } from '../use-profile-form';
 import { LanguageRow } from './language-row';
+import { RowControl } from './row-control';
 
 const DAILY_GOAL_STEP_MIN = 15;
 
@@ -22,6 +23,7 @@ export function ProfileFormFields({ form }: { form: ProfileForm }): ReactElement
   const dailyGoal = useController({ control: form.control, name: 'dailyGoalMin' });
   const { ref: displayNameRef, ...displayNameField } = displayName.field;
   const { ref: usernameRef, ...usernameField } = username.field;
+  const { ref: dailyGoalRef, ...dailyGoalField } = dailyGoal.field;
 
   function translateError(error: FieldError | undefined): string | undefined {
     return error && t(error.message as MessageKey, DAILY_GOAL_RANGE);
@@ -65,16 +67,19 @@ export function ProfileFormFields({ form }: { form: ProfileForm }): ReactElement
           tone="work"
           error={translateError(dailyGoal.fieldState.error)}
           trailing={
-            <Stepper
-              {...DAILY_GOAL_RANGE}
-              label={t('profile.dailyGoal')}
-              unit={t('profile.minuteUnit')}
-              step={DAILY_GOAL_STEP_MIN}
-              value={dailyGoal.field.value}
-              hasError={dailyGoal.fieldState.invalid}
-              onChange={dailyGoal.field.onChange}
-              onBlur={dailyGoal.field.onBlur}
-            />
+            <RowControl>
+              <Stepper
+                {...DAILY_GOAL_RANGE}
+                ref={dailyGoalRef}
+                label={t('profile.dailyGoal')}
+                unit={t('units.minuteUnit')}
+                step={DAILY_GOAL_STEP_MIN}
+                value={dailyGoalField.value}
+                hasError={dailyGoal.fieldState.invalid}
+                onChange={dailyGoalField.onChange}
+                onBlur={dailyGoalField.onBlur}
+              />
+            </RowControl>
           }
         />
         <LanguageRow />

@@ -39,7 +39,7 @@ export function ProfileScreen(): ReactElement {
           onPress={() => router.push('/edit-profile')}
         />
         <Row
-          title={t('profile.customSessions')}
+          title={t('presets.title')}
           icon={SlidersHorizontal}
           tone="shortBreak"
           onPress={() => router.push('/presets')}

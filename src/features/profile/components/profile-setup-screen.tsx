@@ -56,7 +56,7 @@ export function ProfileSetupScreen(): ReactElement {
       }
     >
       <View style={styles.heading}>
-        <Text role="heading" variant="title">
+        <Text role="heading" variant="title" maxFontSizeMultiplier={1.4}>
           {t('profile.setupTitle')}
         </Text>
         <Text color="textSecondary">{t('profile.setupSubtitle')}</Text>

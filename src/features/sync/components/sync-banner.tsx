@@ -8,7 +8,6 @@ import { useAccountScope, useIsOffline, useOutboxEntries } from '@/shared/accoun
 import { Banner } from '@/shared/components';
 import { useLocalization } from '@/shared/i18n';
 import { getPendingCommands } from '@/shared/outbox';
-import type { RecordStore } from '@/shared/storage';
 
 import { RefusalsSheet } from './refusals-sheet';
 
@@ -17,34 +16,38 @@ import { RefusalsSheet } from './refusals-sheet';
  * screen reader announces each banner once.
  */
 export function SyncBanner(): ReactElement | null {
-  const { records } = useAccountScope();
-  const deviceRecords = useSettingsService().records;
   if (!useIsFocused()) return null;
   return (
     <>
-      <StorageBanner records={records} />
-      <StorageBanner records={deviceRecords} />
+      <StorageBanner />
       <ConnectionBanner />
       <RefusalsBanner />
     </>
   );
 }
 
-function StorageBanner({ records }: { records: RecordStore }): ReactElement | null {
+/** One banner for the account's records and the device's, since a full disk fails both. */
+function StorageBanner(): ReactElement | null {
   const { t } = useLocalization();
-  const { hasWriteFailure, hasDamagedRecord } = useStore(records.status);
-  if (hasWriteFailure) {
-    const action = { label: t('common.retry'), onPress: () => void records.flush() };
+  const accountRecords = useAccountScope().records;
+  const deviceRecords = useSettingsService().records;
+  const statuses = [useStore(accountRecords.status), useStore(deviceRecords.status)];
+  const recordStores = [accountRecords, deviceRecords];
+
+  function retryWrites(): void {
+    recordStores.forEach((records) => void records.flush());
+  }
+
+  function dismissDamage(): void {
+    recordStores.forEach(({ status }) => status.setState({ hasDamagedRecord: false }));
+  }
+
+  if (statuses.some(({ hasWriteFailure }) => hasWriteFailure)) {
+    const action = { label: t('common.retry'), onPress: retryWrites };
     return <Banner tone="error" text={t('sync.storageWriteFailed')} action={action} />;
   }
-  if (!hasDamagedRecord) return null;
-  return (
-    <Banner
-      tone="warning"
-      text={t('sync.storageDamaged')}
-      onDismiss={() => records.status.setState({ hasDamagedRecord: false })}
-    />
-  );
+  if (!statuses.some(({ hasDamagedRecord }) => hasDamagedRecord)) return null;
+  return <Banner tone="warning" text={t('sync.storageDamaged')} onDismiss={dismissDamage} />;
 }
 
 function ConnectionBanner(): ReactElement | null {

@@ -4,6 +4,7 @@ export const units = defineMessages({
   en: {
     seconds: '%{seconds} s',
     minutes: '%{minutes} min',
+    minuteUnit: 'min',
     hours: '%{hours} h',
     compactHours: '%{hours}h',
     hoursAndMinutes: '%{hours}h %{minutes}m',
@@ -17,6 +18,7 @@ export const units = defineMessages({
   tr: {
     seconds: '%{seconds} sn',
     minutes: '%{minutes} dk',
+    minuteUnit: 'dk',
     hours: '%{hours} sa',
     compactHours: '%{hours} sa',
     hoursAndMinutes: '%{hours} sa %{minutes} dk',
