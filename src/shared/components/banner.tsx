@@ -82,7 +82,12 @@ const useStyles = createThemedStyles(({ colors, radius, sizes, spacing }) => ({
   },
   lastContent: { marginRight: spacing.md },
   text: { flexGrow: 1, flexBasis: 120, paddingVertical: spacing.sm },
-  actionTarget: { minHeight: sizes.touchTarget, maxWidth: '100%', justifyContent: 'center' },
+  actionTarget: {
+    minHeight: sizes.touchTarget,
+    maxWidth: '100%',
+    justifyContent: 'center',
+    paddingVertical: 6,
+  },
   action: {
     paddingHorizontal: spacing.md,
     paddingVertical: 6,

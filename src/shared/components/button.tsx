@@ -15,7 +15,7 @@ const SIZES = {
   small: { minHeight: sizes.touchTarget, padding: spacing.md, text: 'captionStrong', icon: 16 },
 } as const;
 
-export interface ButtonProps {
+interface ButtonProps {
   label: string;
   onPress(): void;
   variant?: ButtonVariant;

@@ -13,7 +13,7 @@ import { DISABLED_OPACITY, motion } from '@/shared/theme';
 const AnimatedPressable = Animated.createAnimatedComponent(Pressable);
 const PRESSED_OPACITY = 0.8;
 
-export interface PressableScaleProps extends Omit<PressableProps, 'style' | 'disabled'> {
+interface PressableScaleProps extends Omit<PressableProps, 'style' | 'disabled'> {
   style?: StyleProp<ViewStyle>;
   isDisabled?: boolean;
   /** Blocks presses like `isDisabled`, without the dimming. */

@@ -16,6 +16,7 @@ export function SegmentedControl<Value extends string>({
 }: SelectionProps<Value>): ReactElement {
   const styles = useStyles();
   const selectedIndex = options.findIndex((option) => option.value === value);
+  const maxFontScale = options.length > 3 ? 1.1 : 1.4;
 
   return (
     <View role="tablist" aria-label={label} style={styles.control}>
@@ -38,7 +39,7 @@ export function SegmentedControl<Value extends string>({
             color={index === selectedIndex ? 'text' : 'textSecondary'}
             numberOfLines={1}
             adjustsFontSizeToFit
-            maxFontSizeMultiplier={1.4}
+            maxFontSizeMultiplier={maxFontScale}
             style={styles.label}
           >
             {option.label}

@@ -1,4 +1,4 @@
-export interface SelectionOption<Value extends string> {
+interface SelectionOption<Value extends string> {
   value: Value;
   label: string;
 }

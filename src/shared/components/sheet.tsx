@@ -23,7 +23,7 @@ import { useSheetPresence } from './use-sheet-presence';
 const CLOSE_DISTANCE = 96;
 const CLOSE_VELOCITY = 800;
 
-export interface SheetProps {
+interface SheetProps {
   isOpen: boolean;
   title: string;
   /** A request to close: the backdrop, the close button, a drag or Android's back button. */

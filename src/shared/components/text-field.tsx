@@ -7,7 +7,7 @@ import { createThemedStyles, useTheme } from '@/shared/theme';
 import { FieldError } from './field-error';
 import { Text } from './text';
 
-export interface TextFieldProps extends Omit<TextInputProps, 'style'> {
+interface TextFieldProps extends Omit<TextInputProps, 'style'> {
   label: string;
   icon?: LucideIcon;
   /** Fixed text before the input, such as `@`. */

@@ -5,7 +5,7 @@ import { useTheme, type ColorName, type TextVariant } from '@/shared/theme';
 
 import { breakLigatures } from './break-ligatures';
 
-export interface TextProps extends NativeTextProps {
+interface TextProps extends NativeTextProps {
   variant?: TextVariant;
   /** A theme color. Every `Tone` is one. */
   color?: ColorName;

@@ -12,7 +12,7 @@ import { useAnnouncement } from './use-announcement';
 
 const TOAST_DURATION_MS = 4500;
 
-export interface ToastOptions {
+interface ToastOptions {
   message: string;
   tone?: Tone;
 }
