@@ -62,8 +62,13 @@ func loadOperations() (map[string]operation, error) {
 func buildOperation(route *routers.Route) operation {
 	result := operation{
 		route: route,
-		// Binding the validated value keeps a key in another letter case from bypassing the schema.
-		validation:   &openapi3filter.Options{KeepValidatedValue: true, SkipSettingDefaults: true},
+		validation: &openapi3filter.Options{
+			// Binding the validated value keeps a key in another letter case from bypassing the schema.
+			KeepValidatedValue:  true,
+			SkipSettingDefaults: true,
+			// The details print the rejected value as indented JSON, whose size is quadratic in its depth.
+			SchemaValidationOptions: []openapi3.SchemaValidationOption{openapi3.DisableSchemaErrorDetails()},
+		},
 		isPublic:     route.Operation.Security != nil && len(*route.Operation.Security) == 0,
 		timeout:      DefaultTimeout,
 		maxBodyBytes: maxJSONBytes,
