@@ -13,6 +13,8 @@ import { Text } from './text';
 /** With less room than this for the icon and the title, `trailing` wraps to a second line. */
 const MIN_CONTENT_WIDTH = 128;
 const MIN_CONTENT_WIDTH_WITHOUT_ICON = 96;
+/** Above this font scale, `value` moves under the title, whose words it would otherwise break. */
+const MAX_FONT_SCALE_FOR_INLINE_VALUE = 1.4;
 
 interface RowProps {
   title: string;
@@ -53,6 +55,7 @@ export function Row({
   const { colors } = useTheme();
   const { fontScale } = useWindowDimensions();
   const minWidth = icon || leading ? MIN_CONTENT_WIDTH : MIN_CONTENT_WIDTH_WITHOUT_ICON;
+  const isValueInline = fontScale <= MAX_FONT_SCALE_FOR_INLINE_VALUE;
   const contentStyle = [styles.content, { flexBasis: minWidth * Math.min(fontScale, 2) }];
 
   const content = (
@@ -68,8 +71,9 @@ export function Row({
             {subtitle}
           </Text>
         )}
+        {value !== undefined && !isValueInline && <Text color="textSecondary">{value}</Text>}
       </View>
-      {value !== undefined && (
+      {value !== undefined && isValueInline && (
         <Text color="textSecondary" align="right" style={styles.value}>
           {value}
         </Text>
