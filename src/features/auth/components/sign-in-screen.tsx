@@ -4,7 +4,7 @@ import Languages from 'lucide-react-native/icons/languages';
 import Mail from 'lucide-react-native/icons/mail';
 import { useState, type ReactElement } from 'react';
 import { Controller, useForm } from 'react-hook-form';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import * as v from 'valibot';
 import { useStore } from 'zustand';
 
@@ -17,11 +17,15 @@ import { spacing, useTheme } from '@/shared/theme';
 import { describeSignInError } from '../describe-sign-in-error';
 import { useAuth } from '../hooks';
 
+/** In a shorter window, the full-size logo would push the tagline behind the form. */
+const MIN_HEIGHT_FOR_LARGE_LOGO = 640;
+
 const formSchema = v.object({ email: emailSchema });
 
 export function SignInScreen(): ReactElement {
   const { t } = useLocalization();
   const { colors } = useTheme();
+  const { height } = useWindowDimensions();
   const signOutReason = useStore(useAuth().store, (state) => state.signOutReason);
 
   return (
@@ -34,7 +38,7 @@ export function SignInScreen(): ReactElement {
       {signOutReason === 'tokenRejected' && <Banner tone="info" text={t('auth.signedOut')} />}
       {signOutReason === 'accountDeleted' && <Banner tone="info" text={t('auth.accountDeleted')} />}
       <View style={styles.brand}>
-        <Logo size={112} />
+        <Logo size={height >= MIN_HEIGHT_FOR_LARGE_LOGO ? 112 : 64} />
         <Text role="heading" variant="display" maxFontSizeMultiplier={1.3} style={styles.name}>
           {t('common.appName')}
         </Text>
