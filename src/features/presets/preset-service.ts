@@ -18,7 +18,7 @@ const SELECTION_FORMAT: RecordFormat<string | null> = {
   schema: v.nullable(v.string()),
 };
 
-export interface PresetState {
+interface PresetState {
   /** The server's list with the outbox's commands applied. */
   presets: ListedPreset[];
   /** Null for Pomodoro. It can name a preset that no longer exists. */

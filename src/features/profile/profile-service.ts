@@ -13,7 +13,7 @@ import { createStoredQuery, REFRESH_INTERVAL_MS, type StoredQuery } from '@/shar
 
 import type { ProfileFields } from './profile-schema';
 
-export interface ProfileState {
+interface ProfileState {
   /** With pending edits applied. Null before profile setup; undefined until first loaded. */
   profile: User | null | undefined;
 }
