@@ -28,20 +28,31 @@ func TestSupportedFormatsBecomeA512PixelJPEG(t *testing.T) {
 
 func TestRotatedPhotoComesOutUpright(t *testing.T) {
 	t.Parallel()
-	stored := downloadAvatar(t, uploadAvatar(shared.CreateUser(t), insertEXIF(encodeImage(t, imaging.JPEG), "Kadikoy")))
+	for format, photo := range map[string]struct {
+		content     []byte
+		left, right color.Color
+	}{
+		"JPEG": {insertJPEGEXIF(encodeImage(t, imaging.JPEG)), red, blue},
+		"PNG":  {insertPNGEXIF(encodeImage(t, imaging.PNG)), red, blue},
+		"WebP": {buildExtendedWebP(2, 2, buildTwoColorStream()), color.NRGBA{R: 255, B: 255, A: 255}, color.White},
+	} {
+		t.Run(format, func(t *testing.T) {
+			stored := downloadAvatar(t, uploadAvatar(shared.CreateUser(t), photo.content))
 
-	assertColor(t, red, stored.At(400, 100))
-	assertColor(t, blue, stored.At(100, 400))
+			assertColor(t, photo.left, stored.At(500, 10))
+			assertColor(t, photo.right, stored.At(10, 500))
+		})
+	}
 }
 
 func TestNoLocationTagSurvives(t *testing.T) {
 	t.Parallel()
 	user := shared.CreateUser(t)
 
-	stored := user.Get(uploadAvatar(user, insertEXIF(encodeImage(t, imaging.JPEG), "Kadikoy"))).Expect(http.StatusOK).Body
+	stored := user.Get(uploadAvatar(user, insertJPEGEXIF(encodeImage(t, imaging.JPEG)))).Expect(http.StatusOK).Body
 
 	assert.False(t, bytes.Contains(stored, []byte("Exif")))
-	assert.False(t, bytes.Contains(stored, []byte("Kadikoy")))
+	assert.False(t, bytes.Contains(stored, []byte(locationText)))
 }
 
 func TestNarrowTransparentImageBecomesAWhiteSquare(t *testing.T) {

@@ -23,6 +23,8 @@ import (
 	"salkim/server/dev/harness"
 )
 
+const locationText = "Kadikoy"
+
 var (
 	red  = color.NRGBA{R: 255, A: 255}
 	blue = color.NRGBA{B: 255, A: 255}
@@ -47,18 +49,49 @@ func buildWebP() []byte {
 	return slices.Concat([]byte("RIFF\x18\x00\x00\x00WEBPVP8L\x0C\x00\x00\x00"), stream)
 }
 
-// insertEXIF adds a segment with orientation 6 (rotate 90° clockwise) and a GPS directory that holds locationText.
-func insertEXIF(jpegImage []byte, locationText string) []byte {
-	payload := slices.Concat(
-		[]byte("Exif\x00\x00MM\x00\x2A\x00\x00\x00\x08\x00\x02"),
+// buildEXIF returns metadata with orientation 6 (rotate 90° clockwise) and a GPS directory that holds locationText.
+func buildEXIF() []byte {
+	return slices.Concat(
+		[]byte("MM\x00\x2A\x00\x00\x00\x08\x00\x02"),
 		[]byte("\x01\x12\x00\x03\x00\x00\x00\x01\x00\x06\x00\x00"),                 // Orientation
 		[]byte("\x88\x25\x00\x04\x00\x00\x00\x01\x00\x00\x00\x26\x00\x00\x00\x00"), // GPSInfo at offset 38
 		[]byte("\x00\x01\x00\x1C\x00\x07\x00\x00\x00"),                             // GPSAreaInformation
 		[]byte{byte(len(locationText)), 0, 0, 0, 56, 0, 0, 0, 0},
 		[]byte(locationText),
 	)
+}
+
+func insertJPEGEXIF(jpegImage []byte) []byte {
+	payload := append([]byte("Exif\x00\x00"), buildEXIF()...)
 	header := binary.BigEndian.AppendUint16([]byte{0xFF, 0xE1}, uint16(len(payload)+2))
 	return slices.Concat(jpegImage[:2], header, payload, jpegImage[2:])
+}
+
+// insertPNGEXIF adds an eXIf chunk after the header chunk.
+func insertPNGEXIF(pngImage []byte) []byte {
+	chunk := append([]byte("eXIf"), buildEXIF()...)
+	return slices.Concat(pngImage[:33], binary.BigEndian.AppendUint32(nil, uint32(len(chunk)-4)),
+		binary.BigEndian.AppendUint32(chunk, crc32.ChecksumIEEE(chunk)), pngImage[33:])
+}
+
+func buildRIFFChunk(name string, content []byte) []byte {
+	return slices.Concat(binary.LittleEndian.AppendUint32([]byte(name), uint32(len(content))), content, make([]byte, len(content)%2))
+}
+
+// buildExtendedWebP returns a file whose canvas has the given size, with a lossless stream and the result of buildEXIF.
+func buildExtendedWebP(width, height byte, stream []byte) []byte {
+	const exifFlag = 1 << 3
+	return buildRIFFChunk("RIFF", slices.Concat([]byte("WEBP"),
+		buildRIFFChunk("VP8X", []byte{exifFlag, 0, 0, 0, width - 1, 0, 0, height - 1, 0, 0}),
+		buildRIFFChunk("VP8L", stream),
+		buildRIFFChunk("EXIF", buildEXIF())))
+}
+
+// buildTwoColorStream returns a lossless WebP stream of 2 x 2 pixels: magenta on the left and white on the right.
+func buildTwoColorStream() []byte {
+	// As in buildWebP, but the green code has the symbols 0 and 255, and the pixels follow as one bit each.
+	bits := (uint64(0b0011)|0xFF<<4)<<3 | (0b101|0xFF<<3)<<15 | (0b101|0xFF<<3)<<26 | (0b101|0xFF<<3)<<37 | 0b0001<<48 | 0b1010<<52
+	return binary.LittleEndian.AppendUint64(binary.LittleEndian.AppendUint32([]byte{0x2F}, 1|1<<14), bits)
 }
 
 // setPNGSize rewrites the dimensions in the header of a PNG file, and leaves its pixel data as it is.

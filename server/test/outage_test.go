@@ -105,3 +105,15 @@ func TestStorageOutageIsA503AndKeepsTheAvatar(t *testing.T) {
 	proxy.Resume()
 	user.Get(avatarURL).Expect(http.StatusOK)
 }
+
+func TestStorageErrorIsLoggedWithoutTheAvatarKey(t *testing.T) {
+	t.Parallel()
+	user, proxy := startBehindProxy(t, harness.S3)
+	avatarURL := uploadAvatar(user, buildWebP())
+
+	proxy.Interrupt()
+	expectUnavailable(user.Get(avatarURL))
+
+	harness.WaitUntil(t, "the failure is logged", func() bool { return strings.Contains(user.Server.Logs.String(), "GetObject") })
+	assert.NotContains(t, user.Server.Logs.String(), avatarURL)
+}

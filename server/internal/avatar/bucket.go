@@ -5,6 +5,7 @@ import (
 	"context"
 	"errors"
 	"io"
+	"strings"
 	"time"
 
 	"github.com/aws/aws-sdk-go-v2/aws"
@@ -48,7 +49,7 @@ func (b *Bucket) putObject(ctx context.Context, key string, content []byte) erro
 	_, err := b.client.PutObject(ctx, &s3.PutObjectInput{
 		Bucket: b.name, Key: &key, Body: bytes.NewReader(content), ContentType: new("image/jpeg"),
 	})
-	return wrapStorageError(err)
+	return wrapStorageError(err, key)
 }
 
 func (b *Bucket) getObject(ctx context.Context, key string) ([]byte, error) {
@@ -59,23 +60,32 @@ func (b *Bucket) getObject(ctx context.Context, key string) ([]byte, error) {
 		return nil, apperror.ErrNotFound
 	}
 	if err != nil {
-		return nil, wrapStorageError(err)
+		return nil, wrapStorageError(err, key)
 	}
 	defer object.Body.Close()
 	content, err := io.ReadAll(object.Body)
-	return content, wrapStorageError(err)
+	return content, wrapStorageError(err, key)
 }
 
 func (b *Bucket) deleteObject(ctx context.Context, key string) error {
 	ctx, cancel := context.WithTimeout(ctx, storageTimeout)
 	defer cancel()
 	_, err := b.client.DeleteObject(ctx, &s3.DeleteObjectInput{Bucket: b.name, Key: &key})
-	return wrapStorageError(err)
+	return wrapStorageError(err, key)
 }
 
-func wrapStorageError(err error) error {
+// redactedError omits key from its text, because it is logged and the key alone gives access to the image.
+type redactedError struct {
+	cause error
+	key   string
+}
+
+func (e redactedError) Error() string { return strings.ReplaceAll(e.cause.Error(), e.key, "[key]") }
+func (e redactedError) Unwrap() error { return e.cause }
+
+func wrapStorageError(err error, key string) error {
 	if err == nil {
 		return nil
 	}
-	return apperror.NewUnavailable("the file storage", err)
+	return apperror.NewUnavailable("the file storage", redactedError{cause: err, key: key})
 }

@@ -22,8 +22,8 @@ const uploadGracePeriod = time.Hour
 
 var (
 	keyPattern = regexp.MustCompile(`^[A-Z2-7]+\.jpg$`)
-	// One conversion of 25 megapixels takes up to 400 MB, so the process runs two at a time.
-	conversionSlots = semaphore.NewWeighted(2)
+	// Converting takes up to about 20 bytes a pixel, so the images being converted share one pixel limit.
+	pixelBudget = semaphore.NewWeighted(maxPixelCount)
 )
 
 // Service implements the avatar routes.
@@ -33,6 +33,8 @@ type Service struct {
 	Queue  *job.Queue
 	Now    func() time.Time
 	Logger *slog.Logger
+
+	uploads uploadLimiter
 }
 
 // GetURL returns the path that serves key, or nil for a nil key.
@@ -43,8 +45,17 @@ func GetURL(key *string) *string {
 	return new("/avatars/" + *key)
 }
 
-// ReplaceAvatar converts and stores upload. On any failure the user keeps the previous image.
-func (s *Service) ReplaceAvatar(ctx context.Context, userID uuid.UUID, upload []byte) error {
+// ReplaceAvatar converts and stores the result of readUpload, which it calls only when the limits on concurrent
+// uploads allow it. On any failure the user keeps the previous image.
+func (s *Service) ReplaceAvatar(ctx context.Context, userID uuid.UUID, readUpload func() ([]byte, error)) error {
+	if err := s.uploads.acquireSlot(userID); err != nil {
+		return err
+	}
+	defer s.uploads.releaseSlot(userID)
+	upload, err := readUpload()
+	if err != nil {
+		return err
+	}
 	content, err := convertUpload(ctx, upload)
 	if err != nil {
 		return err
@@ -101,12 +112,13 @@ func (s *Service) setKey(ctx context.Context, userID uuid.UUID, key *string) err
 }
 
 func convertUpload(ctx context.Context, upload []byte) ([]byte, error) {
-	if err := checkHeader(upload); err != nil {
+	pixelCount, err := checkHeader(upload)
+	if err != nil {
 		return nil, err
 	}
-	if err := conversionSlots.Acquire(ctx, 1); err != nil {
+	if err := pixelBudget.Acquire(ctx, int64(pixelCount)); err != nil {
 		return nil, apperror.NewUnavailable("image conversion", err)
 	}
-	defer conversionSlots.Release(1)
+	defer pixelBudget.Release(int64(pixelCount))
 	return convertToJPEG(upload)
 }

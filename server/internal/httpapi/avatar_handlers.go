@@ -18,11 +18,14 @@ func (h *handlers) UploadAvatar(c context.Context, request api.UploadAvatarReque
 	if err != nil {
 		return nil, err
 	}
-	upload, err := readAvatarPart(request.Body)
-	if err != nil {
-		return nil, describeUploadError(err)
+	readUpload := func() ([]byte, error) {
+		upload, err := readAvatarPart(request.Body)
+		if err != nil {
+			return nil, describeUploadError(err)
+		}
+		return upload, nil
 	}
-	if err := h.Avatars.ReplaceAvatar(ctx, caller.UserID, upload); err != nil {
+	if err := h.Avatars.ReplaceAvatar(ctx, caller.UserID, readUpload); err != nil {
 		return nil, err
 	}
 	user, err := h.Accounts.GetProfile(ctx, caller.UserID)
