@@ -33,6 +33,8 @@ func Open(settings config.Database) (*gorm.DB, error) {
 	connection.RuntimeParams["timezone"] = "UTC"
 	// JIT compilation takes longer than any of the server's queries.
 	connection.RuntimeParams["jit"] = "off"
+	// The transaction of a replica whose host has died would otherwise hold its row locks until TCP gives up, hours later.
+	connection.RuntimeParams["idle_in_transaction_session_timeout"] = "10s"
 
 	pool := stdlib.OpenDB(*connection, stdlib.OptionAfterConnect(scanTimestampsAsUTC))
 	pool.SetMaxOpenConns(settings.MaxConnections)

@@ -18,6 +18,7 @@ var transientStates = []string{
 	"08",    // connection exception
 	"23503", // foreign key violation: the account or token was deleted during the request
 	"25006", // read-only transaction, during a failover
+	"25P03", // the transaction was idle for too long
 	"40",    // deadlock or serialization failure
 	"53",    // insufficient resources
 	"57",    // shutdown or canceled query
