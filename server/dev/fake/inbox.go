@@ -1,6 +1,7 @@
 package fake
 
 import (
+	"crypto/tls"
 	"errors"
 	"io"
 	"net"
@@ -8,6 +9,7 @@ import (
 	"sync"
 
 	"github.com/emersion/go-message/mail"
+	"github.com/emersion/go-sasl"
 	"github.com/emersion/go-smtp"
 )
 
@@ -23,22 +25,37 @@ type Inbox struct {
 	// Address is where it listens.
 	Address *net.TCPAddr
 
-	server    *smtp.Server
-	onMessage func(recipient string, message Message)
-	mutex     sync.Mutex
-	messages  map[string][]Message
+	server   *smtp.Server
+	options  InboxOptions
+	mutex    sync.Mutex
+	messages map[string][]Message
 }
 
-// StartInbox listens on a free port. onMessage may be nil.
-func StartInbox(onMessage func(recipient string, message Message)) (*Inbox, error) {
-	listener, err := net.Listen("tcp", "127.0.0.1:0")
+// InboxOptions configures StartInbox. Only Address is required.
+type InboxOptions struct {
+	Address   string
+	OnMessage func(recipient string, message Message)
+	// TLS is offered through STARTTLS, or applies from the first byte when IsTLSImplicit is set.
+	TLS           *tls.Config
+	IsTLSImplicit bool
+	// Password makes authentication mandatory, with any username.
+	Password string
+}
+
+// StartInbox listens until Close.
+func StartInbox(options InboxOptions) (*Inbox, error) {
+	listener, err := net.Listen("tcp", options.Address)
 	if err != nil {
 		return nil, err
 	}
-	inbox := &Inbox{Address: listener.Addr().(*net.TCPAddr), onMessage: onMessage, messages: map[string][]Message{}}
+	if options.IsTLSImplicit {
+		listener = tls.NewListener(listener, options.TLS)
+	}
+	inbox := &Inbox{Address: listener.Addr().(*net.TCPAddr), options: options, messages: map[string][]Message{}}
 	inbox.server = smtp.NewServer(smtp.BackendFunc(func(*smtp.Conn) (smtp.Session, error) {
 		return &smtpSession{inbox: inbox}, nil
 	}))
+	inbox.server.TLSConfig = options.TLS
 	go func() { _ = inbox.server.Serve(listener) }() // Serve returns when Close is called.
 	return inbox, nil
 }
@@ -59,20 +76,38 @@ func (i *Inbox) addMessage(recipient string, message Message) {
 	i.mutex.Lock()
 	defer i.mutex.Unlock()
 	i.messages[recipient] = append([]Message{message}, i.messages[recipient]...)
-	if i.onMessage != nil {
-		i.onMessage(recipient, message)
+	if i.options.OnMessage != nil {
+		i.options.OnMessage(recipient, message)
 	}
 }
 
-// smtpSession implements smtp.Session for messages with one recipient.
+// smtpSession implements smtp.AuthSession for messages with one recipient.
 type smtpSession struct {
 	inbox     *Inbox
 	recipient string
+	password  string
 }
 
-func (s *smtpSession) Mail(string, *smtp.MailOptions) error { return nil }
-func (s *smtpSession) Reset()                               {}
-func (s *smtpSession) Logout() error                        { return nil }
+func (s *smtpSession) AuthMechanisms() []string { return []string{sasl.Plain} }
+func (s *smtpSession) Reset()                   {}
+func (s *smtpSession) Logout() error            { return nil }
+
+func (s *smtpSession) Auth(string) (sasl.Server, error) {
+	return sasl.NewPlainServer(func(_, _, password string) error {
+		if password != s.inbox.options.Password {
+			return smtp.ErrAuthFailed
+		}
+		s.password = password
+		return nil
+	}), nil
+}
+
+func (s *smtpSession) Mail(string, *smtp.MailOptions) error {
+	if s.password != s.inbox.options.Password {
+		return smtp.ErrAuthRequired
+	}
+	return nil
+}
 
 func (s *smtpSession) Rcpt(recipient string, _ *smtp.RcptOptions) error {
 	s.recipient = recipient

@@ -1,6 +1,8 @@
 package fake
 
 import (
+	"net"
+	"net/http"
 	"net/http/httptest"
 
 	"github.com/johannesboyne/gofakes3"
@@ -11,8 +13,8 @@ import (
 // BucketName is the only bucket of the storage that StartStorage serves.
 const BucketName = "avatars"
 
-// StartStorage serves an S3 API on loopback that keeps each object as a file in directory.
-func StartStorage(directory string) (*httptest.Server, error) {
+// StartStorage serves an S3 API on address that keeps each object as a file in directory.
+func StartStorage(address, directory string) (*httptest.Server, error) {
 	files, err := s3afero.FsPath(directory, s3afero.FsPathCreateAll)
 	if err != nil {
 		return nil, err
@@ -21,5 +23,11 @@ func StartStorage(directory string) (*httptest.Server, error) {
 	if err != nil {
 		return nil, err
 	}
-	return httptest.NewServer(gofakes3.New(backend).Server()), nil
+	listener, err := net.Listen("tcp", address)
+	if err != nil {
+		return nil, err
+	}
+	server := &httptest.Server{Listener: listener, Config: &http.Server{Handler: gofakes3.New(backend).Server()}}
+	server.Start()
+	return server, nil
 }

@@ -16,6 +16,8 @@ import (
 	"salkim/server/dev/fake"
 )
 
+const freeAddress = "127.0.0.1:0"
+
 // Options configures Start.
 type Options struct {
 	// Environment holds settings, by variable name, that override the stack's own.
@@ -108,7 +110,7 @@ func (s *Stack) startInbox(options Options) (err error) {
 	if s.Environment["SMTP_HOST"] != "" {
 		return nil
 	}
-	if s.Inbox, err = fake.StartInbox(options.OnMail); err == nil {
+	if s.Inbox, err = fake.StartInbox(fake.InboxOptions{Address: freeAddress, OnMessage: options.OnMail}); err == nil {
 		maps.Copy(s.Environment, map[string]string{
 			"SMTP_HOST":     s.Inbox.Address.IP.String(),
 			"SMTP_PORT":     strconv.Itoa(s.Inbox.Address.Port),
@@ -123,7 +125,7 @@ func (s *Stack) startStorage(options Options) (err error) {
 	if s.Environment["S3_ENDPOINT"] != "" {
 		return nil
 	}
-	if s.Storage, err = fake.StartStorage(options.StorageDirectory); err == nil {
+	if s.Storage, err = fake.StartStorage(freeAddress, options.StorageDirectory); err == nil {
 		maps.Copy(s.Environment, map[string]string{
 			"S3_ENDPOINT":          s.Storage.URL,
 			"S3_BUCKET":            fake.BucketName,
