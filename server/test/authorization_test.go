@@ -82,18 +82,24 @@ func findLeaks(target owner, body []byte) []string {
 	return slices.DeleteFunc(secrets, func(secret string) bool { return !bytes.Contains(body, []byte(secret)) })
 }
 
-func TestRouteTableCoversEveryProtectedOperation(t *testing.T) {
-	t.Parallel()
+func countOperations(t *testing.T) (protectedCount, publicCount int) {
 	document, err := api.LoadDocument()
 	require.NoError(t, err)
-	protectedCount := 0
 	for _, pathItem := range document.Paths.Map() {
 		for _, operation := range pathItem.Operations() {
 			if operation.Security == nil {
 				protectedCount++
+			} else {
+				publicCount++
 			}
 		}
 	}
+	return protectedCount, publicCount
+}
+
+func TestRouteTableCoversEveryProtectedOperation(t *testing.T) {
+	t.Parallel()
+	protectedCount, _ := countOperations(t)
 
 	assert.Len(t, listRouteCalls(createOwner(t), uuid.New()), protectedCount)
 }

@@ -1,6 +1,7 @@
 package test
 
 import (
+	"fmt"
 	"net/http"
 	"testing"
 
@@ -116,4 +117,22 @@ func TestShutdownClosesSocketsAsGoingAway(t *testing.T) {
 	require.NoError(t, server.Close())
 
 	socket.ExpectClose(websocket.CloseGoingAway)
+}
+
+func TestFiftyFirstDeviceEvictsTheOldest(t *testing.T) {
+	t.Parallel()
+	user := shared.CreateUser(t)
+	registerDevice := func(number int) {
+		user.Post("/devices", object{"token": fmt.Sprint("device-", number)}).Expect(http.StatusNoContent)
+	}
+	oldest := user.OpenSocket()
+	for number := 2; number <= 50; number++ {
+		registerDevice(number)
+	}
+	expectNoEvent(user, oldest)
+
+	registerDevice(51)
+
+	require.Equal(t, 50, shared.CountRows(t, "devices WHERE user_id = $1", user.ID))
+	require.Zero(t, shared.CountRows(t, "devices WHERE device_token = $1", oldest.DeviceToken))
 }
