@@ -12,6 +12,7 @@ import (
 	"github.com/stretchr/testify/require"
 
 	"salkim/server/api"
+	"salkim/server/dev/fake"
 )
 
 // waitTimeout bounds every wait. It is generous, because it only delays a test that fails.
@@ -63,7 +64,12 @@ func (c *Client) RequestCode(email string) string {
 	previousCount := len(inbox.ListMessages(email))
 	c.Post("/auth/code", Object{"email": email}).Expect(http.StatusAccepted)
 	WaitUntil(c.T, "the sign-in mail arrives", func() bool { return len(inbox.ListMessages(email)) > previousCount })
-	return codePattern.FindString(inbox.ListMessages(email)[0].Text)
+	return FindCode(inbox.ListMessages(email)[0])
+}
+
+// FindCode returns the sign-in code in a mail.
+func FindCode(message fake.Message) string {
+	return codePattern.FindString(message.Text)
 }
 
 // SignIn goes through the code flow and keeps the token.
