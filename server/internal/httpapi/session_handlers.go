@@ -46,10 +46,7 @@ func (h *handlers) GetStats(c context.Context, request api.GetStatsRequestObject
 		return api.GetStats304Response{}, nil
 	}
 	stats, err := h.Sessions.GetStats(ctx, caller.UserID, from)
-	return api.GetStats200JSONResponse{
-		Body:    stats,
-		Headers: api.GetStats200ResponseHeaders{ETag: formatStatsETag(caller.UserID, from, stats.HistoryVersion)},
-	}, err
+	return statsResponse{stats: stats, etag: formatStatsETag(caller.UserID, from, stats.HistoryVersion)}, err
 }
 
 func formatStatsETag(userID uuid.UUID, from time.Time, historyVersion int64) string {

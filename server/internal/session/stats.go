@@ -2,7 +2,6 @@ package session
 
 import (
 	"context"
-	"database/sql"
 	"time"
 
 	"github.com/google/uuid"
@@ -13,8 +12,9 @@ import (
 )
 
 // One statement, so that the version and the totals come from one snapshot.
+// A user with no totals gets one row whose focus_sec is 0.
 const selectStatsSQL = `
-	SELECT users.history_version, daily_totals.local_date, coalesce(daily_totals.focus_sec, 0)
+	SELECT users.history_version, coalesce(daily_totals.local_date, $2), coalesce(daily_totals.focus_sec, 0)
 	FROM users
 	LEFT JOIN daily_totals ON daily_totals.user_id = $1 AND daily_totals.local_date >= $2 AND daily_totals.focus_sec > 0
 	WHERE users.id = $1
@@ -44,12 +44,12 @@ func (s *Service) GetStatsStart(period api.StatsPeriod, zoneName string) (time.T
 // GetStats returns every non-zero daily total on or after from.
 func (s *Service) GetStats(ctx context.Context, userID uuid.UUID, from time.Time) (api.Stats, error) {
 	stats := api.Stats{From: api.LocalDate{Time: from}, DailyTotals: []api.DailyTotal{}}
-	var date sql.NullTime
+	var date time.Time
 	var focusSec int64
 	query := s.DB.WithContext(ctx).Raw(selectStatsSQL, userID, from)
 	err := database.ForEachRow(query, []any{&stats.HistoryVersion, &date, &focusSec}, func() error {
-		if date.Valid {
-			stats.DailyTotals = append(stats.DailyTotals, api.DailyTotal{LocalDate: api.LocalDate{Time: date.Time}, FocusSec: int(focusSec)})
+		if focusSec > 0 {
+			stats.DailyTotals = append(stats.DailyTotals, api.DailyTotal{LocalDate: api.LocalDate{Time: date}, FocusSec: int(focusSec)})
 		}
 		return nil
 	})
