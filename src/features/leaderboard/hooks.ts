@@ -13,8 +13,10 @@ import { getPeriodStart } from '@/shared/time';
 import type { LeaderboardService } from './leaderboard-service';
 import { dropRemovedFriend } from './standings';
 
-export const [LeaderboardContext, useLeaderboardService] =
+const [LeaderboardContext, useLeaderboardService] =
   createRequiredContext<LeaderboardService>('LeaderboardContext');
+
+export { LeaderboardContext };
 
 interface CurrentLeaderboard {
   /** Undefined until a response for the current day, week or month has reached this device. */

@@ -10,8 +10,9 @@ import { useScreenQuery } from '@/shared/query';
 import { applyNoticeCommand, listUnreadIds } from './notice-list';
 import type { NoticeService } from './notice-service';
 
-export const [NoticesContext, useNoticeService] =
-  createRequiredContext<NoticeService>('NoticesContext');
+const [NoticesContext, useNoticeService] = createRequiredContext<NoticeService>('NoticesContext');
+
+export { NoticesContext };
 
 interface Notices {
   /** With pending commands applied. Undefined until first loaded. */

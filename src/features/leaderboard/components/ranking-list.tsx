@@ -15,7 +15,8 @@ import { Podium, PODIUM_SIZE } from './podium';
 import { RankRow } from './rank-row';
 import { useOverflowEdge } from './use-overflow-edge';
 
-type ListItem = 'podium' | LeaderboardEntry;
+/** `noFocusTime` is an item, because removing a list header leaves `useOverflowEdge` stale. */
+type ListItem = 'podium' | 'noFocusTime' | LeaderboardEntry;
 
 interface RankingListProps {
   period: LeaderboardPeriod;
@@ -41,9 +42,10 @@ export function RankingList({
   const hasFriends = entries.length > 1;
   const hasPodium = hasFriends && entries.some(({ focusSec }) => focusSec > 0);
   const rows = hasPodium ? entries.slice(PODIUM_SIZE) : entries;
-  const items: ListItem[] = hasPodium ? ['podium', ...rows] : rows;
+  const items: ListItem[] = [...rows];
+  if (hasPodium) items.unshift('podium');
+  else if (hasFriends && pendingSec <= 0) items.unshift('noFocusTime');
   const ownEntry = entries.find(({ user }) => user.id === userId);
-  const hasNoFocusTime = hasFriends && !hasPodium && pendingSec <= 0;
   // The gap is out of date while the server lacks some of the user's time.
   const caption =
     pendingSec === 0
@@ -64,6 +66,15 @@ export function RankingList({
         />
       );
     }
+    if (item === 'noFocusTime') {
+      return (
+        <EmptyState
+          illustration="timer"
+          title={t(`leaderboard.${period}EmptyTitle`)}
+          text={t('leaderboard.emptyText')}
+        />
+      );
+    }
     const isOwn = item === ownEntry;
     return (
       <CardSegment
@@ -77,23 +88,14 @@ export function RankingList({
     );
   }
 
-  const noFocusState = (
-    <EmptyState
-      illustration="timer"
-      title={t(`leaderboard.${period}EmptyTitle`)}
-      text={t('leaderboard.emptyText')}
-    />
-  );
-
   return (
     <View style={styles.container}>
       <ScreenList
         ref={listRef}
         data={items}
         renderItem={renderItem}
-        keyExtractor={(item) => (item === 'podium' ? item : item.user.id)}
-        getItemType={(item) => (item === 'podium' ? item : 'row')}
-        ListHeaderComponent={hasNoFocusTime ? noFocusState : null}
+        keyExtractor={(item) => (typeof item === 'string' ? item : item.user.id)}
+        getItemType={(item) => (typeof item === 'string' ? item : 'row')}
         ListFooterComponent={hasFriends ? null : noFriendsState}
         onRefresh={onRefresh}
         onScroll={updateEdge}
