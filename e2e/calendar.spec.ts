@@ -1,11 +1,11 @@
 import type { Page } from '@playwright/test';
 
-import { expect, test } from './support';
+import { expect, pressButton, test } from './support';
 import { listDailySessions } from './support/history';
 
 async function deleteSession(page: Page, time: string) {
-  await page.getByRole('button', { name: `Delete the ${time} session` }).click();
-  await page.getByRole('button', { name: 'Delete', exact: true }).click();
+  await pressButton(page, `Delete the ${time} session`);
+  await pressButton(page, 'Delete');
 }
 
 test('Acceptance check 11: three days make a streak of 3, and a deletion updates it', async ({
@@ -19,7 +19,7 @@ test('Acceptance check 11: three days make a streak of 3, and a deletion updates
   await page.getByRole('tab', { name: 'Calendar' }).click();
   await expect(page.getByLabel('Current streak: 3 days')).toBeVisible();
 
-  await page.getByRole('button', { name: 'Tuesday, Jan 12' }).click();
+  await pressButton(page, /^Tuesday, Jan 12/);
   await deleteSession(page, '06:00');
 
   await expect(page.getByLabel('Current streak: 1 day')).toBeVisible();

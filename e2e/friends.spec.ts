@@ -1,7 +1,9 @@
 import type { Page } from '@playwright/test';
 
-import { expect, test } from './support';
-import type { AppFixtures } from './support/fixtures';
+import { expect, pressButton, test, type TestUser } from './support';
+import type { Backend } from './support/backend';
+import type { AppFixtures, OpenAppOptions } from './support/fixtures';
+import { setScreen } from './support/screens';
 
 /** Shorter than the refresh interval, so right after a refresh only an event can meet it. */
 const UPDATE_TIMEOUT_MS = 10_000;
@@ -11,8 +13,21 @@ async function openTab(page: Page, name: string) {
   await page.getByRole('tab', { name, exact: true }).last().click();
 }
 
-async function press(page: Page, name: string) {
-  await page.getByRole('button', { name, exact: true }).last().click();
+async function createUsers(server: Backend) {
+  return {
+    ada: await server.createUser({ displayName: 'Ada' }),
+    bora: await server.createUser({ displayName: 'Bora' }),
+  };
+}
+
+/** Opens one phone for each of `users`, concurrently. */
+async function openPages(
+  openApp: AppFixtures['openApp'],
+  users: [TestUser, TestUser],
+  options: OpenAppOptions = {},
+) {
+  const [first, second] = await Promise.all(users.map((user) => openApp({ user, ...options })));
+  return [first!.page, second!.page] as const;
 }
 
 for (const isWebSocketCut of [false, true]) {
@@ -29,24 +44,22 @@ for (const isWebSocketCut of [false, true]) {
       openApp,
       advanceClock,
     }) => {
-      const ada = await server.createUser({ displayName: 'Ada' });
-      const bora = await server.createUser({ displayName: 'Bora' });
-      const { page: boraPage } = await openApp({ user: bora, isWebSocketCut });
-      const { page: adaPage } = await openApp({ user: ada, isWebSocketCut });
+      const { ada, bora } = await createUsers(server);
+      const [adaPage, boraPage] = await openPages(openApp, [ada, bora], { isWebSocketCut });
 
-      await press(adaPage, 'Add a friend to compete');
+      await pressButton(adaPage, 'Add a friend to compete');
       await adaPage.getByRole('textbox', { name: 'Username' }).fill(bora.username.toUpperCase());
-      await press(adaPage, 'Search');
+      await pressButton(adaPage, 'Search');
       await advanceClock(REFRESH_INTERVAL);
-      await press(adaPage, 'Send request');
+      await pressButton(adaPage, 'Send request');
       await expect(adaPage.getByText('Request sent')).toBeVisible();
-      await press(adaPage, 'Back');
+      await pressButton(adaPage, 'Back');
 
       await deliverUpdate(advanceClock);
       const boraBell = boraPage.getByRole('button', { name: 'Notifications, 1 unread' });
       await expectUpdate(boraBell).toHaveText('1');
       await boraBell.click();
-      await press(boraPage, 'Accept Ada’s request');
+      await pressButton(boraPage, 'Accept Ada’s request');
       await expect(boraPage.getByText('Accepted', { exact: true })).toBeVisible();
 
       await deliverUpdate(advanceClock);
@@ -59,7 +72,7 @@ for (const isWebSocketCut of [false, true]) {
         [adaPage, 'Bora'],
         [boraPage, 'Ada'],
       ] as const) {
-        await press(page, 'Back');
+        await pressButton(page, 'Back');
         await expect(
           page.getByRole('button', { name: 'Notifications', exact: true }),
         ).toBeVisible();
@@ -74,27 +87,25 @@ for (const isWebSocketCut of [false, true]) {
       openApp,
       advanceClock,
     }) => {
-      const ada = await server.createUser({ displayName: 'Ada' });
-      const bora = await server.createUser({ displayName: 'Bora' });
+      const { ada, bora } = await createUsers(server);
       await server.makeFriends(ada, bora);
-      const { page: adaPage } = await openApp({ user: ada, isWebSocketCut });
-      const { page: boraPage } = await openApp({ user: bora, isWebSocketCut });
+      const [adaPage, boraPage] = await openPages(openApp, [ada, bora], { isWebSocketCut });
       await expect(adaPage.getByRole('button', { name: 'Bora, Idle' })).toBeVisible();
       await expect(boraPage.getByRole('button', { name: 'Ada, Idle' })).toBeVisible();
 
       await advanceClock(REFRESH_INTERVAL);
       const presenceResponse = boraPage.waitForResponse('**/presence');
-      await press(boraPage, 'Start');
+      await pressButton(boraPage, 'Start');
       await presenceResponse;
       await deliverUpdate(advanceClock);
       await expectUpdate(adaPage.getByRole('button', { name: /^Bora, Working/ })).toBeVisible();
 
       await openTab(adaPage, 'Friends');
-      await press(adaPage, 'Options for Bora');
-      await press(adaPage, 'Remove friend');
+      await pressButton(adaPage, 'Options for Bora');
+      await pressButton(adaPage, 'Remove friend');
       await expect(adaPage.getByRole('heading', { name: 'Remove Bora?' })).toBeVisible();
       const removalResponse = adaPage.waitForResponse('**/remove');
-      await press(adaPage, 'Remove friend');
+      await pressButton(adaPage, 'Remove friend');
       await removalResponse;
       await openTab(adaPage, 'Home');
       await deliverUpdate(advanceClock);
@@ -111,8 +122,7 @@ for (const isWebSocketCut of [false, true]) {
       openApp,
       advanceClock,
     }) => {
-      const ada = await server.createUser({ displayName: 'Ada' });
-      const bora = await server.createUser({ displayName: 'Bora' });
+      const { ada, bora } = await createUsers(server);
       await server.makeFriends(ada, bora);
       await server.uploadSessions(ada, [
         { startedAt: '2027-01-13T07:00:00+03:00', focusSec: 7200 },
@@ -120,8 +130,10 @@ for (const isWebSocketCut of [false, true]) {
       await server.uploadSessions(bora, [
         { startedAt: '2027-01-13T05:00:00+03:00', focusSec: 5400 },
       ]);
-      const { page: adaPage } = await openApp({ user: ada, path: '/friends', isWebSocketCut });
-      const { page: boraPage } = await openApp({ user: bora, path: '/friends', isWebSocketCut });
+      const [adaPage, boraPage] = await openPages(openApp, [ada, bora], {
+        path: '/friends',
+        isWebSocketCut,
+      });
       for (const page of [adaPage, boraPage]) {
         await openTab(page, 'Leaderboard');
         await openTab(page, 'Daily');
@@ -161,13 +173,13 @@ test('with 200 friends, the user’s rank stays in view', async ({ server, openA
   }
   const { page } = await openApp({ user, path: '/friends' });
   await openTab(page, 'Leaderboard');
-  const ownRow = page.getByLabel('Rank 151, Ada (you), 0.4 h');
-  const pinnedRow = page.getByRole('button').filter({ has: ownRow });
+  const ownLabel = 'Rank 151, Ada (you), 0.4 h';
+  const pinnedRow = page.getByRole('button', { name: ownLabel });
   await expect(pinnedRow).toBeInViewport();
 
   await pinnedRow.click();
   await expect(pinnedRow).toHaveCount(0);
-  await expect(ownRow).toBeInViewport();
+  await expect(page.getByLabel(ownLabel)).toBeInViewport();
 
   await page.mouse.move(195, 400);
   // The browser ignores the wheel until the animated scroll has ended.
@@ -178,21 +190,40 @@ test('with 200 friends, the user’s rank stays in view', async ({ server, openA
   await expect(pinnedRow).toBeInViewport();
 });
 
+test('a pending session shows once on a leaderboard that was empty', async ({
+  server,
+  openApp,
+  advanceClock,
+}) => {
+  const { ada, bora } = await createUsers(server);
+  await server.makeFriends(ada, bora);
+  const { page } = await openApp({ user: ada, path: '/friends' });
+  await setScreen(page, 'small');
+  await page.route(`${server.url}/sessions`, (route) => route.fulfill({ status: 503 }));
+  await openTab(page, 'Leaderboard');
+  await expect(page.getByText('No one has focused today')).toBeVisible();
+
+  await openTab(page, 'Home');
+  await pressButton(page, 'Start');
+  await advanceClock({ minutes: 25 });
+  await openTab(page, 'Friends');
+
+  await expect(page.getByText('+25 min after sync')).toHaveCount(1);
+});
+
 test('signing out during a block turns the user idle for their friends', async ({
   server,
   openApp,
 }) => {
-  const ada = await server.createUser({ displayName: 'Ada' });
-  const bora = await server.createUser({ displayName: 'Bora' });
+  const { ada, bora } = await createUsers(server);
   await server.makeFriends(ada, bora);
-  const { page: adaPage } = await openApp({ user: ada });
-  const { page: boraPage } = await openApp({ user: bora });
-  await press(boraPage, 'Start');
+  const [adaPage, boraPage] = await openPages(openApp, [ada, bora]);
+  await pressButton(boraPage, 'Start');
   await expect(adaPage.getByRole('button', { name: /^Bora, Working/ })).toBeVisible();
 
   await openTab(boraPage, 'Profile');
-  await press(boraPage, 'Sign out');
-  await boraPage.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click();
+  await pressButton(boraPage, 'Sign out');
+  await pressButton(boraPage.getByRole('dialog'), 'Sign out');
 
   await expect(adaPage.getByRole('button', { name: 'Bora, Idle' })).toBeVisible();
 });

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { defineScene, expect } from '../support';
+import { defineScene, expect, pressButton } from '../support';
 import { listDailySessions } from '../support/history';
 
 defineScene('calendar with five years of history', async ({ server, openApp, capture, t }) => {
@@ -9,7 +9,7 @@ defineScene('calendar with five years of history', async ({ server, openApp, cap
   await expect(page.getByText(t('calendar.bestStreak'))).toBeVisible();
   await capture(page, 'calendar');
 
-  await page.getByRole('button', { name: t('calendar.previousMonth') }).click();
+  await pressButton(page, t('calendar.previousMonth'));
   await capture(page, 'calendar-previous-month');
 });
 
@@ -45,7 +45,7 @@ defineScene('calendar offline', async ({ server, openApp, advanceClock, capture,
   await expect(page.getByText('07:30')).toBeVisible();
   await phone.goOffline();
   await page.getByRole('tab', { name: t('common.tabHome') }).click();
-  await page.getByRole('button', { name: t('timer.start'), exact: true }).click();
+  await pressButton(page, t('timer.start'));
   await advanceClock({ minutes: 25 });
   await page.getByRole('tab', { name: t('common.tabCalendar') }).click();
 
@@ -56,11 +56,11 @@ defineScene('calendar offline', async ({ server, openApp, advanceClock, capture,
   );
   await capture(page, 'calendar-pending');
 
-  await page.getByRole('button', { name: t('calendar.deleteSession', { time: '07:30' }) }).click();
+  await pressButton(page, t('calendar.deleteSession', { time: '07:30' }));
   await capture(page, 'calendar-delete');
 
-  await page.getByRole('button', { name: t('common.cancel') }).click();
-  await page.getByRole('button', { name: /Jan 12|12 Ocak/ }).click();
+  await pressButton(page, t('common.cancel'));
+  await pressButton(page, /Jan 12|12 Ocak/);
   await expect(page.getByText(t('statistics.detailOffline'))).toBeVisible();
   await capture(page, 'calendar-offline-day');
 });

@@ -1,4 +1,4 @@
-import { defineScene, expect } from '../support';
+import { defineScene, expect, pressButton } from '../support';
 
 defineScene('friends', async ({ server, openApp, capture, t }) => {
   const { page } = await openApp({ user: await server.signIn('defne@example.com') });
@@ -14,7 +14,7 @@ defineScene('friends', async ({ server, openApp, capture, t }) => {
 
   await options.click();
   await capture(page, 'friends-options');
-  await page.getByRole('button', { name: t('friends.remove') }).click();
+  await pressButton(page, t('friends.remove'));
   await expect(page.getByText(t('friends.removeMessage'))).toBeVisible();
   await capture(page, 'friends-remove');
 });
@@ -57,6 +57,25 @@ defineScene('no friends', async ({ server, openApp, capture, t }) => {
   await capture(page, 'leaderboard-loading');
 });
 
+defineScene('friends before the first load', async ({ server, openApp, capture, t }) => {
+  const phone = await openApp({ user: await server.createUser(), path: '/add-friend' });
+  const { page } = phone;
+  const friendsUrl = `${server.url}/friends`;
+
+  for (const [name, path] of Object.entries({ 'friends-now': '/', friends: '/friends' })) {
+    await page.route(friendsUrl, () => undefined);
+    await phone.open(path);
+    await expect(page.getByLabel(t('common.loading'))).toBeVisible();
+    await capture(page, `${name}-loading`);
+
+    await page.route(friendsUrl, (route) => route.fulfill({ status: 503 }));
+    await phone.open(path);
+    const message = t(path === '/' ? 'friends.loadFailure' : 'errors.unavailable');
+    await expect(page.getByText(message)).toBeVisible();
+    await capture(page, `${name}-error`);
+  }
+});
+
 defineScene('add a friend', async ({ server, openApp, capture, t }) => {
   const { page } = await openApp({ user: await server.createUser(), path: '/add-friend' });
   const other = await server.createUser({ displayName: 'Selin Aksoy' });
@@ -94,10 +113,8 @@ defineScene('200 friends', async ({ server, openApp, capture, t }) => {
   await expect(page.getByText(t('friends.friendCount', { count: 200 }))).toBeVisible();
   await capture(page, 'friends-large');
 
-  await page
-    .getByRole('button', { name: t('friends.optionsLabel', { name: 'Çağla Acar' }) })
-    .click();
-  await page.getByRole('button', { name: t('friends.block'), exact: true }).click();
+  await pressButton(page, t('friends.optionsLabel', { name: 'Çağla Acar' }));
+  await pressButton(page, t('friends.block'));
   await expect(page.getByText(t('friends.blockMessage'))).toBeVisible();
   await capture(page, 'friends-block');
 });

@@ -1,4 +1,4 @@
-import { defineScene, expect, type SceneContext, type TestUser } from '../support';
+import { defineScene, expect, pressButton, type SceneContext, type TestUser } from '../support';
 
 async function openLeaderboard(
   { openApp, t }: SceneContext,
@@ -40,4 +40,18 @@ defineScene('a new leaderboard', async (context) => {
   await server.uploadSessions(friend, [{ startedAt: '2027-01-13T06:00:00+03:00', focusSec: 9000 }]);
   await server.uploadSessions(user, [{ startedAt: '2027-01-13T06:00:00+03:00', focusSec: 7200 }]);
   await capture(await openLeaderboard(context, user, 'day'), 'leaderboard-pair');
+});
+
+defineScene('leaderboard with a pending session', async (context) => {
+  const { server, advanceClock, capture, t } = context;
+  const user = await server.createUser();
+  await server.makeFriends(user, await server.createUser({ displayName: 'Selin Aksoy' }));
+  const page = await openLeaderboard(context, user, 'day');
+  await page.route(`${server.url}/sessions`, (route) => route.fulfill({ status: 503 }));
+  await page.getByRole('tab', { name: t('common.tabHome') }).click();
+  await pressButton(page, t('timer.start'));
+  await advanceClock({ minutes: 25 });
+
+  await page.getByRole('tab', { name: t('common.tabFriends') }).click();
+  await capture(page, 'leaderboard-pending');
 });

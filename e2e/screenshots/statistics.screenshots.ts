@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { defineScene, expect, type SceneContext } from '../support';
+import { defineScene, expect, pressButton, type SceneContext } from '../support';
 import { listDailySessions } from '../support/history';
 
 const PERIODS = ['day', 'week', 'month', 'year', 'fiveYears'] as const;
@@ -21,7 +21,7 @@ defineScene('statistics with five years of history', async (context) => {
 
   for (const period of ['day', 'month', 'year'] as const) {
     await page.getByRole('tab', { name: t(`statistics.${period}`), exact: true }).click();
-    await page.getByRole('button', { name: t('statistics.previousPeriod') }).click();
+    await pressButton(page, t('statistics.previousPeriod'));
     await capture(page, `statistics-previous-${period}`);
   }
 });
