@@ -1,4 +1,5 @@
 import { QueryObserver, type QueryObserverOptions } from '@tanstack/react-query';
+import { shallow } from 'zustand/shallow';
 import { createStore } from 'zustand/vanilla';
 
 import type { AccountScope } from '@/shared/account';
@@ -50,9 +51,13 @@ export class HistoryService {
       refetchInterval: (query) => (query.state.error ? REFRESH_INTERVAL_MS : false),
     });
     const subscriptions = [
-      this.copy.store.subscribe(() => this.store.setState(this.deriveState())),
+      this.copy.store.subscribe((state, previous) => {
+        if (state.totals !== previous.totals) this.store.setState(this.deriveState());
+      }),
       outbox.store.subscribe((state, previous) => {
-        if (state.entries !== previous.entries) this.store.setState(this.deriveState());
+        if (!shallow(this.listOutstandingCommands(), this.store.getState().outstandingCommands)) {
+          this.store.setState(this.deriveState());
+        }
         if (previous.isSending && !state.isSending && !state.failure) void this.refreshScreens();
       }),
       outbox.onAcknowledged(['createSession', 'deleteSession'], (acknowledgement) =>
@@ -86,8 +91,8 @@ export class HistoryService {
 
   /** The sessions of `localDate` that this device knows, pending ones included. */
   listSessions(localDate: LocalDate): ListedSession[] {
-    const { outstandingCommands } = this.deriveState();
-    return listDaySessions(localDate, this.copy.getDaySessions(localDate), outstandingCommands);
+    const storedSessions = this.copy.getDaySessions(localDate);
+    return listDaySessions(localDate, storedSessions, this.listOutstandingCommands());
   }
 
   /** Pulls again the periods and the day that are on screen. */
@@ -133,10 +138,14 @@ export class HistoryService {
     return measureSessionsSec(change(sessions)) - Math.min(measureSessionsSec(sessions), totalSec);
   }
 
+  private listOutstandingCommands(): HistoryCommand[] {
+    const { acknowledgedEntryId } = this.copy.store.getState();
+    return getOutstandingCommands(this.scope.outbox.getEntries(), acknowledgedEntryId);
+  }
+
   private deriveState(): HistoryState {
-    const { totals, acknowledgedEntryId } = this.copy.store.getState();
-    const entries = this.scope.outbox.getEntries();
-    const outstandingCommands = getOutstandingCommands(entries, acknowledgedEntryId);
+    const { totals } = this.copy.store.getState();
+    const outstandingCommands = this.listOutstandingCommands();
     return {
       totals: dropNegativeTotals(addCommandDeltas(totals, outstandingCommands)),
       outstandingCommands,
