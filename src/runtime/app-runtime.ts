@@ -44,8 +44,11 @@ export async function startAppRuntime(
         records.clear();
         // The system also evicts these files, so a failure must not block the next sign-in.
         adapters.fileCache.clear().catch(() => undefined);
+        await records.flush();
       }
       recordsByUserId.set(userId, records.handOver());
+      // The token goes last: after a kill, its 401 makes the next launch finish this cleanup.
+      await auth.clearStoredToken();
     }
     if (credentials) {
       const records = recordsByUserId.get(credentials.userId);

@@ -246,6 +246,21 @@ describe('a 401', () => {
   });
 });
 
+test('a kill during account deletion leaves the token, so the next launch clears the data', async () => {
+  const device = await launchDevice();
+  const { storage } = device.adapters;
+  storage.setInterceptor(({ type }) =>
+    type === 'remove' ? new Promise(() => undefined) : undefined,
+  );
+  await device.runtime.auth.deleteAccount(device.runtime.store.getState().account.scope);
+  await advanceTime(0);
+  storage.setInterceptor(null);
+  device.runtime.stop();
+  runtimes.push(await startAppRuntime(device.adapters, () => undefined));
+  await advanceTime(0);
+  expect([...storage.items.keys()].filter((key) => key.includes(user.id))).toEqual([]);
+});
+
 test("the profile's zone follows the device on foreground", async () => {
   const { adapters } = await launchDevice();
   adapters.lifecycle.setForeground(false);

@@ -136,7 +136,7 @@ describe('with a block started at 10:00', () => {
 
   test('sign-out cancels every kind of alert', async () => {
     await updateSettings({ hasReminder: true, hasMotivationalMessages: true });
-    await app.auth.signOut(app.scope);
+    app.auth.signOut(app.scope);
     await advanceTime(0);
     expect(listSchedule()).toEqual([]);
   });

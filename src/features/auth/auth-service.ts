@@ -21,7 +21,10 @@ export interface AuthState {
   signOutReason: SignOutReason | null;
 }
 
-/** Owns the token. The runtime opens and closes the account as `credentials` changes. */
+/**
+ * Owns the token. The runtime opens and closes the account as `credentials` changes, and then
+ * clears the stored token.
+ */
 export class AuthService {
   readonly store = createStore<AuthState>(() => ({ credentials: null, signOutReason: null }));
   readonly codeRequests = createStore<{ request: CodeRequest | null }>(() => ({ request: null }));
@@ -55,27 +58,31 @@ export class AuthService {
   }
 
   /** Signs out at once, offline too, and revokes the token if the server can be reached. */
-  async signOut({ api }: AccountScope): Promise<void> {
-    await this.endSignIn('requested');
+  signOut({ api }: AccountScope): void {
+    this.endSignIn('requested');
     api.signOut().catch(() => undefined);
   }
 
   async deleteAccount({ api }: AccountScope): Promise<void> {
     await api.deleteAccount();
-    await this.endSignIn('accountDeleted');
+    this.endSignIn('accountDeleted');
   }
 
   /** Handles a 401 for `token`. A late 401 for an earlier token is ignored. */
   rejectToken(token: string, { code }: ApiFailure): void {
     if (token !== this.store.getState().credentials?.token) return;
-    void this.endSignIn(code === 'account_deleted' ? 'accountDeleted' : 'tokenRejected');
+    this.endSignIn(code === 'account_deleted' ? 'accountDeleted' : 'tokenRejected');
   }
 
-  private async endSignIn(signOutReason: SignOutReason): Promise<void> {
+  /** If this fails, the next launch gets a 401 for the revoked token and clears it then. */
+  async clearStoredToken(): Promise<void> {
+    if (this.store.getState().credentials) return;
+    await this.adapters.tokenStorage.clearToken().catch(() => undefined);
+  }
+
+  private endSignIn(signOutReason: SignOutReason): void {
     if (!this.store.getState().credentials) return;
     this.codeRequests.setState({ request: null });
     this.store.setState({ credentials: null, signOutReason });
-    // If this fails, the next launch gets a 401 for the revoked token and clears it then.
-    await this.adapters.tokenStorage.clearToken().catch(() => undefined);
   }
 }

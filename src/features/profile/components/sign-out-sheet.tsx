@@ -34,7 +34,7 @@ export function SignOutSheet({ isOpen, onClose }: SignOutSheetProps): ReactEleme
     async mutationFn() {
       timer.dispatch({ type: 'stop' });
       const commands = await uploadPending(scope.outbox);
-      if (commands.length === 0) await auth.signOut(scope);
+      if (commands.length === 0) auth.signOut(scope);
       return commands;
     },
   });
@@ -48,7 +48,7 @@ export function SignOutSheet({ isOpen, onClose }: SignOutSheetProps): ReactEleme
         message={t('profile.signOutPendingMessage')}
         confirmLabel={t('profile.signOutAnyway')}
         cancelLabel={t('profile.staySignedIn')}
-        onConfirm={() => void auth.signOut(scope)}
+        onConfirm={() => auth.signOut(scope)}
       >
         <Banner tone="warning" text={describePending(attempt.data, t)} />
       </ConfirmSheet>
