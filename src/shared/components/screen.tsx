@@ -61,10 +61,17 @@ export function Screen({
         keyboardVerticalOffset={-insets.bottom}
         style={[styles.column, { paddingTop: insets.top }]}
       >
-        <View style={styles.top}>
+        {/* With large text, banners would otherwise leave no room for the body. */}
+        <ScrollView
+          alwaysBounceVertical={false}
+          scrollsToTop={false}
+          keyboardShouldPersistTaps="handled"
+          style={styles.top}
+          contentContainerStyle={styles.topContent}
+        >
           {header ?? (hasStandardHeader && <ScreenHeader {...headerProps} />)}
           {banner}
-        </View>
+        </ScrollView>
         {layout === 'scroll' ? (
           <ScrollView
             keyboardShouldPersistTaps="handled"
@@ -87,7 +94,8 @@ export function Screen({
 const useStyles = createThemedStyles(({ colors, sizes }) => ({
   screen: { flex: 1, overflow: 'hidden', backgroundColor: colors.background },
   column: { flex: 1, alignSelf: 'center', width: '100%', maxWidth: sizes.maxContentWidth },
-  top: {
+  top: { flexGrow: 0, flexShrink: 0, maxHeight: '40%' },
+  topContent: {
     gap: spacing.sm,
     paddingHorizontal: spacing.lg,
     paddingTop: spacing.sm,

@@ -94,7 +94,12 @@ function SheetPanel({ isOpen, title, onClose, children }: SheetProps): ReactElem
             <View collapsable={false}>
               <View style={styles.handle} />
               <View style={styles.header}>
-                <Text role="heading" variant="heading" style={styles.fill}>
+                <Text
+                  role="heading"
+                  variant="heading"
+                  maxFontSizeMultiplier={1.4}
+                  style={styles.fill}
+                >
                   {title}
                 </Text>
                 <IconButton icon={X} label={t('common.close')} variant="field" onPress={onClose} />
