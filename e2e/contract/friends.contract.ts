@@ -124,6 +124,22 @@ for (const [isBackground, elapsedMin, expectedState] of [
   });
 }
 
+test("presence from a slow clock is moved to the server's clock", async ({
+  backend,
+  startTime,
+}) => {
+  const { requester, addressee, applyAction } = await createRequest(backend);
+  await applyAction(addressee, 'accept');
+  const sentAt = new Date(Date.parse(startTime) - 60 * 60_000).toISOString();
+  const phaseEndsAt = new Date(Date.parse(sentAt) + 25 * 60_000).toISOString();
+  const presence = { state: 'working', since: sentAt, sentAt, phaseEndsAt, isBackground: true };
+
+  await backend.send(addressee, 'PUT /presence', presence);
+
+  const { friends } = await backend.send<FriendLists>(requester, 'GET /friends');
+  expect(friends[0]?.presence?.state).toBe('working');
+});
+
 test('the leaderboard ranks by time, then by the earlier last session', async ({ backend }) => {
   const [viewer, earlier, leader] = await Promise.all([
     backend.createUser(),

@@ -9,6 +9,7 @@ import { timestampSchema } from '../schemas';
 import { listFriendAccounts } from './friendships';
 
 const PRESENCE_LIFETIME_MS = 3 * 60_000;
+const MAX_TRANSIT_MS = 30_000;
 const MAX_PHASE_LEAD_MS = 185 * 60_000;
 
 const updateSchema = v.object({
@@ -27,10 +28,23 @@ export function getPresence(database: Database, { presence }: Account): Presence
   return { state, since, phaseEndsAt, expiresAt: new Date(expiresAtMs).toISOString() };
 }
 
+/** The server's clock minus the device's, or 0 when the difference could be transit time. */
+function getClockSkewMs(nowMs: number, sentAt: string | undefined): number {
+  const differenceMs = sentAt ? nowMs - Date.parse(sentAt) : 0;
+  return Math.abs(differenceMs) > MAX_TRANSIT_MS ? Math.round(differenceMs / 1000) * 1000 : 0;
+}
+
+function shiftTimestamp(timestamp: string, offsetMs: number): string {
+  return new Date(Date.parse(timestamp) + offsetMs).toISOString();
+}
+
 export const presenceRoutes: Routes = {
   'PUT /presence'({ database, account, body }) {
-    const { state, since, phaseEndsAt, isBackground, sentAt } = parseInput(updateSchema, body);
+    const { state, isBackground, sentAt, ...deviceTimes } = parseInput(updateSchema, body);
     const nowMs = database.getTimeMs();
+    const skewMs = getClockSkewMs(nowMs, sentAt);
+    const since = shiftTimestamp(deviceTimes.since, skewMs);
+    const phaseEndsAt = deviceTimes.phaseEndsAt && shiftTimestamp(deviceTimes.phaseEndsAt, skewMs);
     if (phaseEndsAt && Date.parse(phaseEndsAt) > nowMs + MAX_PHASE_LEAD_MS) {
       throw new Refusal('invalid_field', 'phaseEndsAt');
     }
