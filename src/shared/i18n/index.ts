@@ -1,4 +1,4 @@
-export { padTwoDigits, type DateStyle } from './formatter';
+export { padTwoDigits } from './formatter';
 export { LANGUAGE_NAMES, LANGUAGES, type Language } from './language';
 export { getLocalization, LanguageContext, useLocalization } from './localization';
 export type { Localization } from './localization';

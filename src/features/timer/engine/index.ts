@@ -1,4 +1,4 @@
-export { getBlockIntervals, measureBlockSec, MIN_BLOCK_SEC, type Block } from './block';
+export { getBlockIntervals, measureBlockSec, MIN_BLOCK_SEC } from './block';
 export * from './plan';
 export { reduceTimer, type TimerEvent, type TimerTransition } from './reduce-timer';
 export {
@@ -7,7 +7,6 @@ export {
   IDLE_STATE,
   isInPhase,
   timerStateSchema,
-  type Run,
   type RunningState,
   type TimerState,
 } from './state';
