@@ -2,7 +2,7 @@ const { defineConfig, globalIgnores } = require('eslint/config');
 const expoConfig = require('eslint-config-expo/flat');
 const typescriptEslint = require('typescript-eslint');
 
-const TEST_FILES = ['**/*.test.{ts,tsx}', 'e2e/**'];
+const TEST_FILES = ['**/*.test.{ts,tsx}', 'e2e/**', 'bench/**'];
 const HERMES_MISSING_INTL_APIS = [
   'DisplayNames',
   'DurationFormat',
@@ -100,7 +100,7 @@ module.exports = defineConfig([
   },
   {
     // Playwright fixtures destructure their dependencies, even when they have none.
-    files: ['e2e/**'],
+    files: ['e2e/**', 'bench/**'],
     rules: { 'no-empty-pattern': 'off' },
   },
 ]);

@@ -26,6 +26,8 @@ export default defineConfig<ContractOptions, ServerOptions>({
         '--disable-component-update',
         '--disable-sync',
         '--no-first-run',
+        // Phones do not hint glyphs, and hinting makes the spaces between words uneven.
+        '--font-render-hinting=none',
         '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1',
       ],
     },
@@ -40,6 +42,14 @@ export default defineConfig<ContractOptions, ServerOptions>({
       use: { backendName },
     })),
     { name: 'e2e', testMatch: '*.spec.ts', dependencies: ['build-server', 'build-app'] },
+    {
+      name: 'bench',
+      testDir: 'bench',
+      testMatch: '*.browser-bench.ts',
+      dependencies: ['build-server', 'build-app'],
+      timeout: 600_000,
+      workers: 1,
+    },
     {
       name: 'screenshots',
       testMatch: '*.screenshots.ts',
