@@ -6,8 +6,11 @@ import (
 	"context"
 	"errors"
 	"fmt"
+	"net/http"
 	"syscall"
 	"time"
+
+	"github.com/google/uuid"
 )
 
 const openWritesClause = `pg_stat_activity
@@ -40,6 +43,15 @@ func (r faultRun) freezeReplica(ctx context.Context) error {
 
 // suspendDuringWrite leaves the first replica stopped at a moment when it holds a user's row lock.
 func (r faultRun) suspendDuringWrite(ctx context.Context) error {
+	// The paced load leaves the replica idle most of the time, so one user also writes without a pause.
+	ctx, cancel := context.WithCancel(ctx)
+	defer cancel()
+	go func() {
+		for ctx.Err() == nil {
+			// Deleting an unknown id changes no total, so its outcome does not matter.
+			_, _ = r.load.users[0][0].send(ctx, http.MethodDelete, "/sessions/"+uuid.NewString(), nil)
+		}
+	}()
 	replica := r.replicas[0].command.Process
 	return waitUntil(ctx, "the replica is stopped inside a transaction", func() error {
 		if err := errors.Join(replica.Signal(syscall.SIGSTOP), sleep(ctx, 200*time.Millisecond)); err != nil {
