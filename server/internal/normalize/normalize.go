@@ -9,6 +9,8 @@ import (
 	"unicode"
 	"unicode/utf8"
 
+	"golang.org/x/text/runes"
+	"golang.org/x/text/transform"
 	"golang.org/x/text/unicode/norm"
 )
 
@@ -22,7 +24,7 @@ var (
 
 // Email trims and lower-cases an address.
 func Email(input string) (string, bool) {
-	email := lowerASCII(trim(input))
+	email := lowerASCII(getVisibleText(input))
 	if len(email) > maxEmailLength || !emailPattern.MatchString(email) {
 		return "", false
 	}
@@ -32,7 +34,7 @@ func Email(input string) (string, bool) {
 
 // Username trims and lower-cases a username and drops a leading @.
 func Username(input string) (string, bool) {
-	username := lowerASCII(strings.TrimPrefix(trim(input), "@"))
+	username := lowerASCII(strings.TrimPrefix(getVisibleText(input), "@"))
 	return username, usernamePattern.MatchString(username)
 }
 
@@ -40,12 +42,19 @@ func Username(input string) (string, bool) {
 func Name(input string, minLength, maxLength int) (string, bool) {
 	name := norm.NFC.String(trim(input))
 	length := utf8.RuneCountInString(name)
-	return name, length >= minLength && length <= maxLength && !strings.ContainsFunc(name, unicode.IsControl)
+	isReadable := getVisibleText(name) != "" && !strings.ContainsFunc(name, unicode.IsControl)
+	return name, isReadable && length >= minLength && length <= maxLength
 }
 
 // Code removes all white space from a sign-in code.
 func Code(input string) string {
 	return strings.Join(strings.FieldsFunc(input, isSpace), "")
+}
+
+// getVisibleText drops zero-width spaces and direction marks, which copied text can carry, and trims the rest.
+func getVisibleText(input string) string {
+	visible, _, _ := transform.String(runes.Remove(runes.In(unicode.Cf)), input)
+	return trim(visible)
 }
 
 func trim(input string) string {

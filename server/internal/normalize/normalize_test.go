@@ -37,6 +37,18 @@ func TestUsernameHasThreeToTwentyASCIICharacters(t *testing.T) {
 	}
 }
 
+func TestInvisibleCharactersAreDroppedFromACopiedEmail(t *testing.T) {
+	email, _ := Email("\u200Eada@example.com\u200B")
+
+	assert.Equal(t, "ada@example.com", email)
+}
+
+func TestNameOfInvisibleCharactersIsInvalid(t *testing.T) {
+	_, ok := Name("\u200B \u200B", 2, 30)
+
+	assert.False(t, ok)
+}
+
 func TestNameIsCountedInCodePointsAfterComposition(t *testing.T) {
 	name, ok := Name("\uFEFF s\u0327🍅 ", 2, 2)
 
