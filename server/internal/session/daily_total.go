@@ -35,6 +35,7 @@ const selectReplayReceiptSQL = `
 	JOIN users ON users.id = $1
 	LEFT JOIN daily_totals ON daily_totals.user_id = $1 AND daily_totals.local_date = known.local_date`
 
+// The stored total is a subquery, because a join to daily_totals is planned as a scan of all history.
 const selectMismatchedTotalsSQL = `
 	SELECT users.id AS user_id, recent.local_date
 	FROM users
@@ -44,8 +45,8 @@ const selectMismatchedTotalsSQL = `
 	    SELECT local_date FROM daily_totals WHERE user_id = users.id AND local_date >= $1
 	) AS recent
 	CROSS JOIN LATERAL compute_daily_total(users.id, recent.local_date) AS computed
-	LEFT JOIN daily_totals AS stored ON stored.user_id = users.id AND stored.local_date = recent.local_date
-	WHERE (stored.focus_sec, stored.last_ended_at) IS DISTINCT FROM (computed.focus_sec, computed.last_ended_at)`
+	WHERE ROW(computed.focus_sec, computed.last_ended_at) IS DISTINCT FROM (
+	    SELECT ROW(focus_sec, last_ended_at) FROM daily_totals WHERE user_id = users.id AND local_date = recent.local_date)`
 
 // updateDailyTotal recomputes one date and increments the history version. tx must hold the user's lock.
 func updateDailyTotal(tx *gorm.DB, userID uuid.UUID, date time.Time) (api.HistoryReceipt, error) {
