@@ -36,8 +36,8 @@ export const sync = defineMessages({
   tr: {
     offline: 'Çevrimdışısın. Odak süren güvende.',
     offlineWithPending: {
-      one: 'Çevrimdışısın. %{count} değişiklik bekliyor.',
-      other: 'Çevrimdışısın. %{count} değişiklik bekliyor.',
+      one: 'Çevrimdışısın. %{count}\u00A0değişiklik bekliyor.',
+      other: 'Çevrimdışısın. %{count}\u00A0değişiklik bekliyor.',
     },
     pending: {
       one: '%{count} değişiklik henüz eşitlenmedi.',
