@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import type { LeaderboardEntry } from '@/shared/api';
 import { PressableScale, useTabBarInset } from '@/shared/components';
 import { useLocalization } from '@/shared/i18n';
-import { createThemedStyles } from '@/shared/theme';
+import { createThemedStyles, radius } from '@/shared/theme';
 import { useIsLargeText } from '@/shared/use-is-large-text';
 
 import { describeEntry } from '../standings';
@@ -26,20 +26,32 @@ export function PinnedRankRow({ entry, caption, edge, onPress }: PinnedRankRowPr
   // With large text, a caption would make it cover most of the list.
   const isLargeText = useIsLargeText();
   return (
-    <PressableScale
-      aria-label={describeEntry(entry, true, localization).accessibilityLabel}
-      accessibilityHint={localization.t('leaderboard.scrollToOwnRank')}
-      onPress={() => onPress()}
-      style={[styles.pinned, edge === 'top' ? styles.top : { bottom }]}
-    >
-      <View aria-hidden>
-        <RankRow entry={entry} isOwn caption={isLargeText ? undefined : caption} />
-      </View>
-    </PressableScale>
+    <>
+      {/* Covers the gap above the tab bar, where part of the real row would repeat this one. */}
+      {edge === 'bottom' && <View style={[styles.backdrop, { height: bottom + radius.card }]} />}
+      <PressableScale
+        aria-label={describeEntry(entry, true, localization).accessibilityLabel}
+        accessibilityHint={localization.t('leaderboard.scrollToOwnRank')}
+        onPress={() => onPress()}
+        style={[styles.pinned, edge === 'top' ? styles.top : { bottom }]}
+      >
+        <View aria-hidden>
+          <RankRow entry={entry} isOwn caption={isLargeText ? undefined : caption} />
+        </View>
+      </PressableScale>
+    </>
   );
 }
 
-const useStyles = createThemedStyles(({ colors, radius, spacing }) => ({
+const useStyles = createThemedStyles(({ colors, spacing }) => ({
+  backdrop: {
+    position: 'absolute',
+    right: 0,
+    bottom: 0,
+    left: 0,
+    backgroundColor: colors.background,
+    pointerEvents: 'none',
+  },
   pinned: {
     position: 'absolute',
     left: spacing.lg,

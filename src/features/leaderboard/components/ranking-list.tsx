@@ -83,10 +83,7 @@ export function RankingList({
         hasSeparator={false}
         style={styles.segment}
       >
-        {/* While the row is pinned, the part of it that is in view would repeat it. */}
-        <View style={isOwn && edge ? styles.hidden : undefined}>
-          <RankRow entry={item} isOwn={isOwn} caption={isOwn ? caption : undefined} />
-        </View>
+        <RankRow entry={item} isOwn={isOwn} caption={isOwn ? caption : undefined} />
       </CardSegment>
     );
   }
@@ -124,6 +121,5 @@ export function RankingList({
 
 const styles = StyleSheet.create({
   container: { flex: 1 },
-  hidden: { opacity: 0 },
   segment: { paddingHorizontal: spacing.xs },
 });
