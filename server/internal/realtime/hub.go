@@ -7,6 +7,7 @@ import (
 	"log/slog"
 	"slices"
 	"sync"
+	"time"
 
 	"github.com/google/uuid"
 	"github.com/gorilla/websocket"
@@ -16,6 +17,13 @@ import (
 	"salkim/server/api"
 	"salkim/server/internal/auth"
 	"salkim/server/internal/database"
+)
+
+// Every recipient refetches at once, so an event goes out in batches. Otherwise the refetches of 200 friends
+// would queue ahead of all other requests.
+const (
+	deliveryBatchSize     = 25
+	deliveryBatchInterval = 25 * time.Millisecond
 )
 
 // Options holds the dependencies of a Hub.
@@ -88,7 +96,19 @@ func (h *Hub) CountSockets(userIDs ...uuid.UUID) int {
 
 func (h *Hub) deliver(eventType api.PushEventType, userIDs []uuid.UUID) {
 	payload, _ := json.Marshal(api.PushEvent{Type: eventType}) // A struct of one string always encodes.
-	for _, recipient := range h.listClients(userIDs) {
+	var delay time.Duration
+	for batch := range slices.Chunk(h.listClients(userIDs), deliveryBatchSize) {
+		if delay == 0 {
+			enqueueEvent(batch, payload)
+		} else {
+			time.AfterFunc(delay, func() { enqueueEvent(batch, payload) })
+		}
+		delay += deliveryBatchInterval
+	}
+}
+
+func enqueueEvent(recipients []*client, payload []byte) {
+	for _, recipient := range recipients {
 		select {
 		case recipient.events <- payload:
 		default:
