@@ -1,3 +1,5 @@
+const { availableParallelism } = require('node:os');
+
 const { transformIgnorePatterns } = require('jest-expo/jest-preset');
 
 function createProject(platform, testMatch) {
@@ -23,6 +25,8 @@ module.exports = {
     createProject('ios', ['**/*.test.ts', '**/*.test.tsx']),
     createProject('android', ['**/*.test.tsx']),
   ],
+  // Jest leaves one core free, which on two cores means no parallelism.
+  maxWorkers: Math.max(2, availableParallelism() - 1),
   // The first render of a file transforms React Native, which exceeds the 5 s default.
   testTimeout: 120_000,
 };
