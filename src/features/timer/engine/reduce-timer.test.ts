@@ -270,6 +270,13 @@ describe('the midnight split', () => {
     ]);
   });
 
+  test("a block from 01:50 on Berlin's spring-forward night ends at 03:15 with 1,500 s", () => {
+    const timer = startTimer('2027-03-28T01:50+01:00', { timeZone: 'Europe/Berlin' });
+    timer.finishPhase();
+    expect(timer.listTotals()).toEqual([['2027-03-28', 1500]]);
+    expect(parseTime(timer.sessions[0].endedAt)).toBe(parseTime('2027-03-28T03:15+02:00'));
+  });
+
   test('a block keeps the zone in which it started', () => {
     const timer = startTimer('01:00');
     timer.context.timeZone = 'America/New_York';
