@@ -3,6 +3,7 @@ import type { Unsubscribe } from '@/shared/adapters';
 import type { FriendLists, PublicUser } from '@/shared/api';
 import type { OutboxEntry } from '@/shared/outbox';
 import { createStoredQuery, type StoredQuery } from '@/shared/query';
+import { toTimestamp } from '@/shared/time';
 
 import {
   friendListsSchema,
@@ -42,11 +43,9 @@ export class FriendService {
   }
 
   /** Resolves after the first attempt, with the entry unless the server has acknowledged it. */
-  async submitCommand(command: FriendCommand): Promise<OutboxEntry | undefined> {
+  submitCommand(command: FriendCommand): Promise<OutboxEntry | undefined> {
     const { outbox } = this.scope;
-    const entryId = outbox.enqueue(command);
-    await outbox.waitUntilIdle();
-    return outbox.getEntries().find(({ id }) => id === entryId);
+    return outbox.waitForAttempt(outbox.enqueue(command));
   }
 
   /** If the request did reach the server, it returns to the list, where it can be cancelled. */
@@ -62,7 +61,7 @@ export class FriendService {
     const stored = this.query.getData();
     if (stored) {
       const lists = { ...stored };
-      const updatedAt = new Date(this.scope.adapters.clock.getTimeMs()).toISOString();
+      const updatedAt = toTimestamp(this.scope.adapters.clock.getTimeMs());
       const existing = target && stored[target].find((entry) => entry.user.id === user.id);
       for (const name of LIST_NAMES) {
         lists[name] = stored[name].filter((entry) => entry.user.id !== user.id);

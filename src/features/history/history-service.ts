@@ -5,7 +5,7 @@ import { createStore } from 'zustand/vanilla';
 import type { AccountScope } from '@/shared/account';
 import type { Unsubscribe } from '@/shared/adapters';
 import type { Session, StatsPeriod } from '@/shared/api';
-import { REFRESH_INTERVAL_MS } from '@/shared/query';
+import { getRetryInterval } from '@/shared/query';
 import type { LocalDate } from '@/shared/time';
 
 import {
@@ -48,7 +48,7 @@ export class HistoryService {
     const fullHistoryObserver = new QueryObserver(queryClient, {
       queryKey: ['fullHistory'],
       queryFn: () => this.pullTotals('fiveYears'),
-      refetchInterval: (query) => (query.state.error ? REFRESH_INTERVAL_MS : false),
+      refetchInterval: getRetryInterval,
     });
     const subscriptions = [
       this.copy.store.subscribe((state, previous) => {

@@ -2,13 +2,9 @@ import type { TimerService, TimerState } from '@/features/timer';
 import type { AccountScope } from '@/shared/account';
 import type { Unsubscribe } from '@/shared/adapters';
 import type { PresenceUpdate } from '@/shared/api';
-import { toEpochSec } from '@/shared/time';
+import { toEpochSec, toTimestamp } from '@/shared/time';
 
 const HEARTBEAT_INTERVAL_MS = 60_000;
-
-function toTimestamp(timeMs: number): string {
-  return new Date(timeMs).toISOString();
-}
 
 /** Whether the server has turned `update` idle by itself, at the end of a background phase. */
 function hasExpired({ isBackground, phaseEndsAt }: PresenceUpdate, nowMs: number): boolean {

@@ -9,7 +9,7 @@ import type { PickedImage, Unsubscribe } from '@/shared/adapters';
 import { toApiFailure, userSchema, type ProfileUpdate, type User } from '@/shared/api';
 import type { Language } from '@/shared/i18n';
 import { getPendingCommands, type OutboxEntry } from '@/shared/outbox';
-import { createStoredQuery, REFRESH_INTERVAL_MS, type StoredQuery } from '@/shared/query';
+import { createStoredQuery, getRetryInterval, type StoredQuery } from '@/shared/query';
 
 import type { ProfileFields } from './profile-schema';
 
@@ -43,7 +43,7 @@ export class ProfileService {
     const { outbox, queryClient, today, adapters } = this.scope;
     const observer = new QueryObserver(queryClient, {
       ...this.query.options,
-      refetchInterval: (query) => (query.state.error ? REFRESH_INTERVAL_MS : false),
+      refetchInterval: getRetryInterval,
     });
     const subscriptions = [
       observer.subscribe(() => this.deriveProfile()),
@@ -76,8 +76,7 @@ export class ProfileService {
     const { outbox } = this.scope;
     const entryId = this.updateProfile(fields);
     if (entryId === null) return undefined;
-    await outbox.waitUntilIdle();
-    const entry = outbox.getEntries().find(({ id }) => id === entryId);
+    const entry = await outbox.waitForAttempt(entryId);
     if (entry?.refusal) outbox.discard(entryId);
     return entry;
   }

@@ -129,6 +129,12 @@ export class Outbox {
     });
   }
 
+  /** Resolves when the current pass has ended, with the entry unless it was acknowledged. */
+  async waitForAttempt(entryId: string): Promise<OutboxEntry | undefined> {
+    await this.waitUntilIdle();
+    return this.getEntries().find(({ id }) => id === entryId);
+  }
+
   /** `listener` runs before the entry is removed, so what it writes is stored first. */
   onAcknowledged<Type extends Command['type']>(
     types: Type[],

@@ -20,3 +20,8 @@ export function createQueryClient(): QueryClient {
     },
   });
 }
+
+/** The `refetchInterval` of a query that is not polled: it repeats only while it is failing. */
+export function getRetryInterval(query: { state: { error: unknown } }): number | false {
+  return query.state.error ? REFRESH_INTERVAL_MS : false;
+}

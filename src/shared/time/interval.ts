@@ -11,8 +11,8 @@ export function toEpochSec(timeMs: number): number {
   return Math.floor(timeMs / 1000);
 }
 
-export function toIsoString(timeSec: number): string {
-  return new Date(timeSec * 1000).toISOString();
+export function toTimestamp(timeMs: number): string {
+  return new Date(timeMs).toISOString();
 }
 
 export function parseInterval(range: { startedAt: string; endedAt: string }): Interval {

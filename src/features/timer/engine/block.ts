@@ -6,7 +6,7 @@ import {
   measureUnionSec,
   mergeIntervals,
   splitByLocalDate,
-  toIsoString,
+  toTimestamp,
   type Interval,
 } from '@/shared/time';
 
@@ -100,5 +100,5 @@ export function createSessions(block: Block, { preset }: Plan, source: SessionSo
 }
 
 function formatInterval({ startSec, endSec }: Interval): { startedAt: string; endedAt: string } {
-  return { startedAt: toIsoString(startSec), endedAt: toIsoString(endSec) };
+  return { startedAt: toTimestamp(startSec * 1000), endedAt: toTimestamp(endSec * 1000) };
 }
